@@ -1,0 +1,5 @@
+export * from './doseSummary';
+export * from './medicines';
+export * from './schedule';
+export * from './scheduleMatch';
+export * from './sites';

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+import { createTextSchema, localDateSchema, nameSchema, recordIdSchema } from './fields';
+import { PLAN_TAGS } from '../plan/planTag';
+
+export const plannedMealSchema = z.object({
+  mealId: recordIdSchema,
+  servings: z.number().positive().max(10),
+  isSwapped: z.boolean(),
+});
+export type PlannedMeal = z.infer<typeof plannedMealSchema>;
+
+/** The id is the date. */
+export const planDaySchema = z.object({
+  id: recordIdSchema,
+  date: localDateSchema,
+  tag: z.enum(PLAN_TAGS),
+  meals: z.array(plannedMealSchema).max(10),
+});
+export type PlanDay = z.infer<typeof planDaySchema>;
+
+export const groceryItemSchema = z.object({
+  id: recordIdSchema,
+  weekStart: localDateSchema,
+  name: nameSchema,
+  qty: z.number().min(0).max(1_000_000),
+  unit: createTextSchema(40),
+  aisle: nameSchema,
+  checked: z.boolean(),
+  custom: z.boolean(),
+});
+export type GroceryItem = z.infer<typeof groceryItemSchema>;
+
+export const cycleLogSchema = z.object({
+  id: recordIdSchema,
+  periodStart: localDateSchema,
+  periodEnd: localDateSchema.nullable(),
+});
+export type CycleLog = z.infer<typeof cycleLogSchema>;

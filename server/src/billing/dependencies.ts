@@ -1,0 +1,7 @@
+import type { Environment } from '../environment';
+
+export interface BillingDependencies {}
+
+export function createBillingDependencies(_environment: Environment): BillingDependencies {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { Environment } from '../environment';
+
+export interface CoachDependencies {}
+
+export function createCoachDependencies(_environment: Environment): CoachDependencies {
+  return {};
+}

@@ -1,0 +1,21 @@
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+
+/** A connection pool or an open transaction. */
+export type Database = PgDatabase<NodePgQueryResultHKT>;
+
+export interface DatabaseConnection {
+  database: Database;
+  close: () => Promise<void>;
+}
+
+export function connectToDatabase(databaseUrl: string): DatabaseConnection {
+  const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
+  // A lost connection emits 'error', which ends the process unless it has a listener. The query in
+  // progress rejects separately, and the pool replaces the connection.
+  const ignoreConnectionError = (): void => undefined;
+  pool.on('error', ignoreConnectionError);
+  pool.on('connect', (client) => client.on('error', ignoreConnectionError));
+  return { database: drizzle(pool, { casing: 'snake_case' }), close: () => pool.end() };
+}
