@@ -1,1 +1,3 @@
+export * from './foodFilter';
 export * from './foodOptions';
+export { normalizeFoodName } from './foodTerms';

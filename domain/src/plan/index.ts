@@ -1,1 +1,2 @@
 export * from './planTag';
+export * from './cyclePhase';
