@@ -37,6 +37,7 @@ CREATE TABLE "chat_messages" (
 	"topic_id" text,
 	"sources" jsonb NOT NULL,
 	"is_interrupted" boolean NOT NULL,
+	"actions" jsonb,
 	CONSTRAINT "chat_messages_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
@@ -48,6 +49,13 @@ CREATE TABLE "memory_items" (
 	"created_at_ms" bigint NOT NULL,
 	"updated_at_ms" bigint NOT NULL,
 	CONSTRAINT "memory_items_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "coach_quotas" (
+	"user_id" uuid NOT NULL,
+	"message_count" integer NOT NULL,
+	"resets_at_ms" bigint NOT NULL,
+	CONSTRAINT "coach_quotas_user_id_pk" PRIMARY KEY("user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "dose_logs" (
@@ -252,6 +260,7 @@ CREATE TABLE "water_logs" (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memory_items" ADD CONSTRAINT "memory_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_quotas" ADD CONSTRAINT "coach_quotas_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dose_logs" ADD CONSTRAINT "dose_logs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "medications" ADD CONSTRAINT "medications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "titration_steps" ADD CONSTRAINT "titration_steps_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
