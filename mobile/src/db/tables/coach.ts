@@ -1,4 +1,4 @@
-import { REPLY_TYPES, type EvidenceSource } from '@evenweek/domain';
+import { REPLY_TYPES, type EvidenceSource, type ReplyAction } from '@evenweek/domain';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 export const chatMessages = sqliteTable(
@@ -13,6 +13,7 @@ export const chatMessages = sqliteTable(
     topicId: text(),
     sources: text({ mode: 'json' }).$type<EvidenceSource[]>().notNull(),
     isInterrupted: integer({ mode: 'boolean' }).notNull(),
+    actions: text({ mode: 'json' }).$type<ReplyAction[]>(),
   },
   (table) => [index('chat_messages_created_at_ms').on(table.createdAtMs)],
 );

@@ -1,4 +1,4 @@
-import { REPLY_TYPES, type EvidenceSource } from '@evenweek/domain';
+import { REPLY_TYPES, type EvidenceSource, type ReplyAction } from '@evenweek/domain';
 import { boolean, index, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 
 import { defineInstant, defineRecordKey } from '../columns';
@@ -15,6 +15,7 @@ export const chatMessages = pgTable(
     topicId: text(),
     sources: jsonb().$type<EvidenceSource[]>().notNull(),
     isInterrupted: boolean().notNull(),
+    actions: jsonb().$type<ReplyAction[]>(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id] }),
