@@ -72,9 +72,13 @@ export function matchDoseToSchedule<Dose extends ScheduledDoseLog>(
   const { previousDate, nextDate } = findAdjacentDates(schedule, takenAtMs, timeZone);
   const sincePreviousMs = takenAtMs - getInstantMs(previousDate, schedule.doseTime, timeZone);
   const untilNextMs = getInstantMs(nextDate, schedule.doseTime, timeZone) - takenAtMs;
+  const isNearerNext = untilNextMs < sincePreviousMs;
 
-  if (previousDate < schedule.scheduleStartDate && localDate >= schedule.scheduleStartDate)
-    return createMatch(nextDate);
+  // The previous date was never due, so the log is not late for it. A weekly log that is nearer to
+  // that date still fills it: filling the next one would leave a gap of up to 13 days.
+  const isFirstInterval =
+    previousDate < schedule.scheduleStartDate && localDate >= schedule.scheduleStartDate;
+  if (isFirstInterval && (isDaily || isNearerNext)) return createMatch(nextDate);
   if (findDoseFor(previousDate)) {
     const isRepeat =
       isDaily && (localDate === previousDate || sincePreviousMs < DAILY_TOLERANCE_MS);
@@ -86,7 +90,6 @@ export function matchDoseToSchedule<Dose extends ScheduledDoseLog>(
     (untilNextMs < DAILY_TOLERANCE_MS || findDoseFor(nextDate))
   )
     return createMatch(nextDate);
-  const couldBeEarly =
-    untilNextMs < sincePreviousMs && localDate !== previousDate && !findDoseFor(nextDate);
+  const couldBeEarly = isNearerNext && localDate !== previousDate && !findDoseFor(nextDate);
   return createMatch(previousDate, couldBeEarly ? nextDate : null);
 }
