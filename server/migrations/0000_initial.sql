@@ -26,6 +26,18 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"store" text NOT NULL,
+	"purchase_id_hash" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"product_id" text NOT NULL,
+	"state" text NOT NULL,
+	"expires_at_ms" bigint NOT NULL,
+	"will_renew" boolean NOT NULL,
+	"checked_at_ms" bigint NOT NULL,
+	CONSTRAINT "subscriptions_store_purchase_id_hash_pk" PRIMARY KEY("store","purchase_id_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "chat_messages" (
 	"user_id" uuid NOT NULL,
 	"id" text NOT NULL,
@@ -124,6 +136,19 @@ CREATE TABLE "meal_logs" (
 	"fibre_g" double precision NOT NULL,
 	"kcal" double precision NOT NULL,
 	CONSTRAINT "meal_logs_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "provider_identities" (
+	"provider" text NOT NULL,
+	"subject" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"refresh_token" text,
+	CONSTRAINT "provider_identities_provider_subject_pk" PRIMARY KEY("provider","subject")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_nonces" (
+	"nonce_hash" text PRIMARY KEY NOT NULL,
+	"expires_at_ms" bigint NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "cycle_logs" (
@@ -258,6 +283,7 @@ CREATE TABLE "water_logs" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memory_items" ADD CONSTRAINT "memory_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coach_quotas" ADD CONSTRAINT "coach_quotas_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -266,6 +292,7 @@ ALTER TABLE "medications" ADD CONSTRAINT "medications_user_id_users_id_fk" FOREI
 ALTER TABLE "titration_steps" ADD CONSTRAINT "titration_steps_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourite_meals" ADD CONSTRAINT "favourite_meals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meal_logs" ADD CONSTRAINT "meal_logs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "provider_identities" ADD CONSTRAINT "provider_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cycle_logs" ADD CONSTRAINT "cycle_logs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "grocery_items" ADD CONSTRAINT "grocery_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_days" ADD CONSTRAINT "plan_days_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -279,10 +306,12 @@ ALTER TABLE "reminder_settings" ADD CONSTRAINT "reminder_settings_user_id_users_
 ALTER TABLE "record_revisions" ADD CONSTRAINT "record_revisions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "water_logs" ADD CONSTRAINT "water_logs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "chat_messages_user_id_created_at_ms_index" ON "chat_messages" USING btree ("user_id","created_at_ms");--> statement-breakpoint
 CREATE INDEX "dose_logs_user_id_taken_at_ms_index" ON "dose_logs" USING btree ("user_id","taken_at_ms");--> statement-breakpoint
 CREATE INDEX "dose_logs_user_id_local_date_index" ON "dose_logs" USING btree ("user_id","local_date");--> statement-breakpoint
 CREATE INDEX "meal_logs_user_id_local_date_index" ON "meal_logs" USING btree ("user_id","local_date");--> statement-breakpoint
+CREATE INDEX "provider_identities_user_id_index" ON "provider_identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "grocery_items_user_id_week_start_index" ON "grocery_items" USING btree ("user_id","week_start");--> statement-breakpoint
 CREATE INDEX "measurements_user_id_type_local_date_index" ON "measurements" USING btree ("user_id","type","local_date");--> statement-breakpoint
 CREATE INDEX "symptom_logs_user_id_local_date_index" ON "symptom_logs" USING btree ("user_id","local_date");--> statement-breakpoint
