@@ -1,1 +1,6 @@
-export {};
+export * from './doseSteps';
+export * from './measurementUnits';
+export * from './monthlyReport';
+export * from './reportMonths';
+export * from './series';
+export * from './weightSummary';

@@ -1,1 +1,5 @@
+export * from './symptomCounts';
+export * from './symptomFindings';
 export * from './symptomNames';
+export * from './symptomPattern';
+export * from './urgentSymptoms';
