@@ -1,1 +1,2 @@
 export * from './premium';
+export * from './purchases';
