@@ -1,1 +1,2 @@
-export {};
+export * from './planReminders';
+export * from './tabletTiming';
