@@ -1,1 +1,2 @@
-export {};
+export * from './externalDose';
+export * from './surfaceSnapshot';
