@@ -177,6 +177,8 @@ CREATE TABLE "plan_days" (
 	"id" text NOT NULL,
 	"date" date NOT NULL,
 	"tag" text NOT NULL,
+	"settings_key" text NOT NULL,
+	"target_kcal" double precision NOT NULL,
 	"meals" jsonb NOT NULL,
 	CONSTRAINT "plan_days_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
