@@ -1,2 +1,12 @@
-export * from './planTag';
+export * from './catalogue';
 export * from './cyclePhase';
+export * from './groceryList';
+export * from './mealSlots';
+export * from './periodRules';
+export * from './planCalendar';
+export * from './planEdits';
+export * from './planTag';
+export * from './planTypes';
+export * from './planWeek';
+export * from './portions';
+export { GENTLE_MAX_ENERGY_FRACTION, MAX_TOP_UP_KCAL } from './slotGoal';

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
 import { createTextSchema, localDateSchema, nameSchema, recordIdSchema } from './fields';
+import { MEAL_SLOTS } from '../plan/mealSlots';
 import { PLAN_TAGS } from '../plan/planTag';
 
 export const plannedMealSchema = z.object({
+  slot: z.enum(MEAL_SLOTS),
   mealId: recordIdSchema,
   servings: z.number().positive().max(10),
   isSwapped: z.boolean(),
@@ -15,6 +17,9 @@ export const planDaySchema = z.object({
   id: recordIdSchema,
   date: localDateSchema,
   tag: z.enum(PLAN_TAGS),
+  /** With `targetKcal`, identifies the settings that the meals were chosen for. */
+  settingsKey: nameSchema,
+  targetKcal: z.number().min(0).max(100_000),
   meals: z.array(plannedMealSchema).max(10),
 });
 export type PlanDay = z.infer<typeof planDaySchema>;

@@ -5,6 +5,8 @@ export const planDays = sqliteTable('plan_days', {
   id: text().primaryKey(),
   date: text().notNull(),
   tag: text({ enum: PLAN_TAGS }).notNull(),
+  settingsKey: text().notNull(),
+  targetKcal: real().notNull(),
   meals: text({ mode: 'json' }).$type<PlannedMeal[]>().notNull(),
 });
 

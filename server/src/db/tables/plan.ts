@@ -17,6 +17,8 @@ export const planDays = pgTable(
     ...defineRecordKey(),
     date: defineLocalDate().notNull(),
     tag: text({ enum: PLAN_TAGS }).notNull(),
+    settingsKey: text().notNull(),
+    targetKcal: doublePrecision().notNull(),
     meals: jsonb().$type<PlannedMeal[]>().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.id] })],
