@@ -151,6 +151,13 @@ CREATE TABLE "sign_in_nonces" (
 	"expires_at_ms" bigint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"jpeg" "bytea" NOT NULL,
+	"referenced_at_ms" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "cycle_logs" (
 	"user_id" uuid NOT NULL,
 	"id" text NOT NULL,
@@ -300,6 +307,7 @@ ALTER TABLE "titration_steps" ADD CONSTRAINT "titration_steps_user_id_users_id_f
 ALTER TABLE "favourite_meals" ADD CONSTRAINT "favourite_meals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meal_logs" ADD CONSTRAINT "meal_logs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "provider_identities" ADD CONSTRAINT "provider_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cycle_logs" ADD CONSTRAINT "cycle_logs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "grocery_items" ADD CONSTRAINT "grocery_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_days" ADD CONSTRAINT "plan_days_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -320,6 +328,8 @@ CREATE INDEX "dose_logs_user_id_taken_at_ms_index" ON "dose_logs" USING btree ("
 CREATE INDEX "dose_logs_user_id_local_date_index" ON "dose_logs" USING btree ("user_id","local_date");--> statement-breakpoint
 CREATE INDEX "meal_logs_user_id_local_date_index" ON "meal_logs" USING btree ("user_id","local_date");--> statement-breakpoint
 CREATE INDEX "provider_identities_user_id_index" ON "provider_identities" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "photos_user_id_index" ON "photos" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "photos_referenced_at_ms_index" ON "photos" USING btree ("referenced_at_ms");--> statement-breakpoint
 CREATE INDEX "grocery_items_user_id_week_start_index" ON "grocery_items" USING btree ("user_id","week_start");--> statement-breakpoint
 CREATE INDEX "measurements_user_id_type_local_date_index" ON "measurements" USING btree ("user_id","type","local_date");--> statement-breakpoint
 CREATE INDEX "symptom_logs_user_id_local_date_index" ON "symptom_logs" USING btree ("user_id","local_date");--> statement-breakpoint
