@@ -16,6 +16,16 @@ export type MealSource = (typeof MEAL_SOURCES)[number];
 
 const nutrientSchema = z.number().min(0).max(1_000_000);
 
+export const MAX_MEAL_ITEM_COUNT = 100;
+const MAX_PORTION_COUNT = 10;
+
+/** A household measure of one food, such as a slice of 28 g. */
+const foodPortionSchema = z.object({
+  label: nameSchema,
+  grams: createNumberSchema(RANGES.foodGrams).positive(),
+});
+export type FoodPortion = z.infer<typeof foodPortionSchema>;
+
 export const foodItemSchema = z.object({
   name: nameSchema,
   grams: createNumberSchema(RANGES.foodGrams),
@@ -24,10 +34,11 @@ export const foodItemSchema = z.object({
   fibreG: nutrientSchema.nullable(),
   kcal: nutrientSchema,
   allergens: z.array(z.enum(ALLERGENS)).max(ALLERGENS.length).optional(),
+  portions: z.array(foodPortionSchema).max(MAX_PORTION_COUNT).optional(),
 });
 export type FoodItem = z.infer<typeof foodItemSchema>;
 
-const foodItemsSchema = z.array(foodItemSchema).max(100);
+const foodItemsSchema = z.array(foodItemSchema).max(MAX_MEAL_ITEM_COUNT);
 
 export const mealLogSchema = z.object({
   id: recordIdSchema,

@@ -1,0 +1,88 @@
+import type { FoodGroup } from './foodRow';
+
+const SANDWICH_PARTS = `bread bun roll bagel tortilla pitta white wheat wholemeal rye sourdough multigrain
+  ciabatta baguette sandwich sub burger patty fillet meat beef cheese american cheddar swiss lettuce
+  tomato onion pickle cucumber vegetable salad mayonnaise mustard butter jam sauce chilli`;
+const SWEET_FLAVOURS = `chocolate chip vanilla caramel fudge toffee nougat icing sugar butter cream honey
+  cinnamon mint coconut nut almond peanut pecan walnut hazelnut fruit raisin strawberry raspberry
+  blueberry cherry lemon orange apple banana oatmeal cereal candy`;
+const SOFT_FRUITS =
+  'fruit berry strawberry raspberry blueberry cherry peach mango lemon lime orange';
+
+/**
+ * For each group of composite foods, the words for parts that its figures already include, so that
+ * "a ham sandwich with lettuce on rye" is one item.
+ */
+export const INCLUDED_PARTS: Partial<Record<FoodGroup, string>> = {
+  sandwiches: SANDWICH_PARTS,
+  breakfastSandwiches: `${SANDWICH_PARTS} egg english muffin biscuit croissant sausage bacon ham`,
+  eggDishes: 'egg cheese onion pepper tomato spinach mushroom vegetable milk butter oil',
+  pizzas: `crust thin thick cheese mozzarella tomato sauce meat sausage pepperoni ham bacon chicken
+    vegetable onion pepper mushroom olive pineapple`,
+  mexicanDishes: `tortilla shell corn flour meat beef pork chicken fish egg potato bean rice cheese lettuce tomato onion
+    pepper vegetable sour cream red green chilli sauce`,
+  asianDishes: 'meat vegetable onion pepper carrot garlic ginger egg soya sauce',
+  pastaDishes: `pasta noodle tomato cream sauce meat beef turkey cheese vegetable carrot broccoli onion
+    mushroom garlic`,
+  mainDishes: 'meat beef bean vegetable carrot onion tomato gravy sauce',
+  soups:
+    'meat chicken beef bean noodle rice vegetable carrot onion celery potato tomato cream broth',
+  salads:
+    'lettuce leaf greens romaine spinach tomato cucumber carrot onion pepper celery vegetable',
+  bakes: SWEET_FLAVOURS,
+  confectionery: `${SWEET_FLAVOURS} milk bar`,
+  desserts: 'chocolate vanilla caramel fudge strawberry mint',
+  bars: SWEET_FLAVOURS,
+  snacks: 'cheese onion sour cream barbecue ranch vinegar salt corn potato',
+};
+
+/** For each group, the words that name a flavour when they precede the food: "a chocolate protein shake". */
+export const FLAVOUR_WORDS: Partial<Record<FoodGroup, string>> = {
+  cereals: `${SWEET_FLAVOURS} corn wheat oat rice`,
+  drinks: `${SOFT_FRUITS} apple grape pineapple ginger mint vanilla`,
+  powders: SWEET_FLAVOURS,
+  shakes: `${SWEET_FLAVOURS} coffee`,
+  yogurts: `${SOFT_FRUITS} vanilla milk`,
+};
+
+/** The groups whose foods are separate items even when listed with no separator: "chicken rice broccoli". */
+export const WHOLE_FOOD_GROUPS: readonly FoodGroup[] = [
+  'breads',
+  'cheeses',
+  'eggs',
+  'fruits',
+  'grains',
+  'legumes',
+  'meats',
+  'nuts',
+  'potatoes',
+  'poultry',
+  'seafood',
+  'toppings',
+  'vegetables',
+];
+
+export const LIQUID_GROUPS: readonly FoodGroup[] = ['drinks', 'milks', 'shakes', 'soups'];
+
+/** Grams of milk that are assumed when a food of the group is taken "with milk". */
+export const ADDED_MILK_GRAMS: Partial<Record<FoodGroup, number>> = { drinks: 30, cereals: 150 };
+
+export interface RemovablePart {
+  /** The word after "no" or "without". */
+  word: string;
+  /** The everyday food, one serving of which is subtracted. */
+  foodName: string;
+  /** Matches the names of the dishes that contain the part. */
+  dishPattern: RegExp;
+}
+
+export const REMOVABLE_PARTS: readonly RemovablePart[] = [
+  {
+    word: 'cheese',
+    foodName: 'American cheese',
+    dishPattern: /.cheese|cheese.|taco|burrito|mac$/i,
+  },
+  { word: 'bun', foodName: 'Burger bun', dishPattern: /burger$|sandwich|hot dog|whopper|mac$/i },
+  { word: 'bread', foodName: 'Burger bun', dishPattern: /burger$|sandwich/i },
+  { word: 'rice', foodName: 'Rice', dishPattern: /burrito bowl|poke/i },
+];
