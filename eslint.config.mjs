@@ -66,6 +66,7 @@ export default defineConfig(
         },
       ],
       'no-nested-ternary': 'error',
+      'no-undef': 'off',
     },
     settings: { 'import/internal-regex': '^@/' },
   },

@@ -1,0 +1,5 @@
+import type { DocumentServices } from '@/services/documents/types';
+
+export function createStandInDocumentServices(): DocumentServices {
+  return {};
+}

@@ -1,0 +1,41 @@
+import path from 'node:path';
+
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+const SETTLE_DELAY_MS = 700;
+const THEME_DELAY_MS = 250;
+
+async function checkAccessibility(page: Page, label: string): Promise<void> {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const seriousViolations = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes.map((node) => node.html.slice(0, 160)).join(' | ')}`);
+  expect.soft(seriousViolations, `axe violations in ${label}`).toEqual([]);
+}
+
+/**
+ * Saves the current screen as `<name>.<scheme>.png` in SCREENSHOT_DIRECTORY, in light and dark, and
+ * checks both with axe. `height` lengthens the viewport, to show a screen that scrolls.
+ */
+export async function captureScreen(
+  page: Page,
+  name: string,
+  { height }: { height?: number } = {},
+): Promise<void> {
+  const viewport = page.viewportSize();
+  if (viewport && height) await page.setViewportSize({ width: viewport.width, height });
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(THEME_DELAY_MS);
+    await page.screenshot({
+      path: path.join(
+        process.env.SCREENSHOT_DIRECTORY ?? 'test-results/screenshots',
+        `${name}.${colorScheme}.png`,
+      ),
+    });
+    await checkAccessibility(page, `${name} (${colorScheme})`);
+  }
+  if (viewport && height) await page.setViewportSize(viewport);
+}

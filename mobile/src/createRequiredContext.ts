@@ -1,0 +1,12 @@
+import { createContext, use, type Context } from 'react';
+
+/** Returns a context, and a hook that throws when the context `name` has no provider. */
+export function createRequiredContext<Value>(name: string): [Context<Value | null>, () => Value] {
+  const context = createContext<Value | null>(null);
+  function useValue(): Value {
+    const value = use(context);
+    if (value === null) throw new Error(`${name} has no provider`);
+    return value;
+  }
+  return [context, useValue];
+}

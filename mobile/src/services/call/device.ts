@@ -1,0 +1,5 @@
+import type { CallServices } from './types';
+
+export function createDeviceCallServices(): CallServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DocumentServices } from './types';
+
+export function createDeviceDocumentServices(): DocumentServices {
+  return {};
+}

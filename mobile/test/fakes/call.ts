@@ -1,0 +1,5 @@
+import type { CallServices } from '@/services/call/types';
+
+export function createFakeCallServices(): CallServices {
+  return {};
+}

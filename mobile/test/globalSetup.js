@@ -1,0 +1,3 @@
+module.exports = function setTimeZone() {
+  process.env.TZ = 'UTC';
+};
