@@ -11,6 +11,7 @@ export * from './components/Layout';
 export * from './components/LightStatusBar';
 export * from './components/ListRow';
 export * from './components/Notice';
+export * from './components/OptionTile';
 export * from './components/OverlayHost';
 export * from './components/ProgressRing';
 export * from './components/Screen';
