@@ -1,1 +1,15 @@
+export * from './coachReply';
 export * from './emergencyContacts';
+export * from './instant/createInstantReply';
+export type { InstantIntent } from './instant/instantIntents';
+export * from './language/createMessageParser';
+export * from './language/ParsedMessage';
+export type { PatternList } from './language/patterns';
+export * from './memberSnapshot';
+export * from './previousTurn';
+export * from './proteinNudge';
+export * from './quickPrompts';
+export * from './triage/createSafetyReply';
+export * from './triage/triageMessage';
+export * from './memory/foodFacts';
+export * from './triage/containsDoseAdvice';

@@ -1,0 +1,190 @@
+import {
+  parseConcept,
+  parsePatterns,
+  type Alternatives,
+  type Pattern,
+  type PatternList,
+  type Sequence,
+  type Slot,
+} from './patterns';
+import type { Token } from './tokenize';
+import { LEXICON } from '../lexicon';
+
+export interface PatternMatch {
+  /** The tokens of the pattern's first sequence. */
+  startIndex: number;
+  endIndex: number;
+  /** How many slots had to match a word; a measure of how specific the pattern is. */
+  slotCount: number;
+}
+
+// Patterns are constants, so these caches are bounded. They fill on first use, not at import.
+const patternsByList = new Map<PatternList, Pattern[]>();
+const conceptsByName = new Map<string, Alternatives>();
+
+function getPatterns(patternList: PatternList): Pattern[] {
+  const patterns = patternsByList.get(patternList) ?? parsePatterns(patternList);
+  patternsByList.set(patternList, patterns);
+  return patterns;
+}
+
+function getConcept(conceptName: string): Alternatives {
+  const patternList = LEXICON[conceptName];
+  if (patternList === undefined) throw new Error(`The lexicon has no concept "${conceptName}"`);
+  const concept = conceptsByName.get(conceptName) ?? parseConcept(patternList);
+  conceptsByName.set(conceptName, concept);
+  return concept;
+}
+
+const NO_INDEXES: readonly number[] = [];
+const REMOVED_WORD = '_';
+
+/** A tokenised message that can be searched with the pattern language of `patterns.ts`. */
+export class ParsedMessage {
+  private readonly endIndexesByConcept = new Map<string, (readonly number[])[]>();
+  private readonly narrowedAlternatives = new Map<Alternatives, Alternatives | null>();
+  private readonly forms: readonly string[];
+
+  constructor(readonly tokens: readonly Token[]) {
+    this.forms = [...new Set(tokens.flatMap((token) => token.forms))];
+  }
+
+  matches(patternList: PatternList): boolean {
+    return getPatterns(patternList).some((pattern) => this.matchPattern(pattern) !== null);
+  }
+
+  /** Returns the first match of each pattern that matches. */
+  findMatches(patternList: PatternList): PatternMatch[] {
+    return getPatterns(patternList).flatMap((pattern) => this.matchPattern(pattern) ?? []);
+  }
+
+  /** Returns a copy in which no pattern can match the words of any occurrence of `patternList`. */
+  removeMatches(patternList: PatternList): ParsedMessage {
+    const patterns = getPatterns(patternList).filter((pattern) => this.matchPattern(pattern));
+    if (patterns.length === 0) return this;
+    const tokens = [...this.tokens];
+    for (const sequence of patterns.flatMap((pattern) => pattern.required.slice(0, 1))) {
+      this.tokens.forEach(({ sentenceIndex }, startIndex) => {
+        const endIndex = Math.max(startIndex, ...this.matchSequence(sequence, startIndex));
+        tokens.fill({ word: REMOVED_WORD, forms: [], sentenceIndex }, startIndex, endIndex);
+      });
+    }
+    return new ParsedMessage(tokens);
+  }
+
+  splitIntoSentences(): ParsedMessage[] {
+    return [...new Set(this.tokens.map((token) => token.sentenceIndex))].map(
+      (index) => new ParsedMessage(this.tokens.filter((token) => token.sentenceIndex === index)),
+    );
+  }
+
+  /** Drops the alternatives whose words are not all in the message, which is nearly all of them. Null if none is left. */
+  private narrow(alternatives: Alternatives): Alternatives | null {
+    const cached = this.narrowedAlternatives.get(alternatives);
+    if (cached !== undefined) return cached;
+    const { words } = alternatives;
+    const conceptNames = alternatives.conceptNames.filter((name) => this.narrow(getConcept(name)));
+    const sequences = alternatives.sequences.filter((sequence) => this.hasWordsOf(sequence));
+    const canMatch =
+      conceptNames.length > 0 || sequences.length > 0 || this.forms.some((form) => words.has(form));
+    const narrowed = canMatch ? { words, conceptNames, sequences } : null;
+    this.narrowedAlternatives.set(alternatives, narrowed);
+    return narrowed;
+  }
+
+  private hasWordsOf(sequence: Sequence): boolean {
+    return sequence.every(
+      (slot) => slot.kind !== 'words' || slot.isOptional || this.narrow(slot.alternatives),
+    );
+  }
+
+  private matchPattern({ required, forbidden }: Pattern): PatternMatch | null {
+    if (!required.every((sequence) => this.hasWordsOf(sequence))) return null;
+    let firstMatch: Omit<PatternMatch, 'slotCount'> | undefined;
+    for (const sequence of required) {
+      const match = this.findSequence(sequence);
+      if (!match) return null;
+      firstMatch ??= match;
+    }
+    if (!firstMatch || forbidden.some((sequence) => this.findSequence(sequence))) return null;
+    const wordSlots = required.flat().filter((slot) => slot.kind === 'words' && !slot.isOptional);
+    return { ...firstMatch, slotCount: wordSlots.length };
+  }
+
+  private findSequence(sequence: Sequence): Omit<PatternMatch, 'slotCount'> | null {
+    for (let startIndex = 0; startIndex < this.tokens.length; startIndex += 1) {
+      const endIndexes = this.matchSequence(sequence, startIndex);
+      if (endIndexes.length > 0) return { startIndex, endIndex: Math.max(...endIndexes) };
+    }
+    return null;
+  }
+
+  /** Returns each index at which `sequence` can end when it starts at `startIndex`. */
+  private matchSequence(sequence: Sequence, startIndex: number): readonly number[] {
+    const sentenceIndex = this.tokens[startIndex]?.sentenceIndex ?? -1;
+    let indexes: readonly number[] = [startIndex];
+    for (const slot of sequence) {
+      indexes =
+        indexes.length === 1
+          ? this.matchSlot(slot, indexes[0] ?? startIndex, sentenceIndex)
+          : [...new Set(indexes.flatMap((index) => this.matchSlot(slot, index, sentenceIndex)))];
+      if (indexes.length === 0) break;
+    }
+    return indexes;
+  }
+
+  private matchSlot(slot: Slot, index: number, sentenceIndex: number): readonly number[] {
+    const isInSentence = (tokenIndex: number): boolean =>
+      this.tokens[tokenIndex]?.sentenceIndex === sentenceIndex;
+    switch (slot.kind) {
+      case 'start':
+        return isInSentence(index - 1) ? NO_INDEXES : [index];
+      case 'end':
+        return isInSentence(index) ? NO_INDEXES : [index];
+      case 'gap':
+        return Array.from(
+          { length: slot.maximumLength - slot.minimumLength + 1 },
+          (_, offset) => index + slot.minimumLength + offset,
+        ).filter((endIndex) => endIndex === index || isInSentence(endIndex - 1));
+      case 'not':
+        return this.matchAlternatives(slot.alternatives, index, sentenceIndex).length > 0
+          ? NO_INDEXES
+          : [index];
+      case 'words': {
+        const endIndexes = this.matchAlternatives(slot.alternatives, index, sentenceIndex);
+        return slot.isOptional ? [index, ...endIndexes] : endIndexes;
+      }
+    }
+  }
+
+  private matchAlternatives(
+    alternatives: Alternatives,
+    index: number,
+    sentenceIndex: number,
+  ): readonly number[] {
+    const token = this.tokens[index];
+    const narrowed = this.narrow(alternatives);
+    if (!narrowed || token?.sentenceIndex !== sentenceIndex) return NO_INDEXES;
+    const { words, conceptNames, sequences } = narrowed;
+    const endIndexes = token.forms.some((form) => words.has(form)) ? [index + 1] : [];
+    for (const conceptName of conceptNames)
+      endIndexes.push(...this.matchConcept(conceptName, index, sentenceIndex));
+    for (const sequence of sequences) endIndexes.push(...this.matchSequence(sequence, index));
+    return endIndexes;
+  }
+
+  private matchConcept(
+    conceptName: string,
+    index: number,
+    sentenceIndex: number,
+  ): readonly number[] {
+    const endIndexesByStart = this.endIndexesByConcept.get(conceptName) ?? [];
+    this.endIndexesByConcept.set(conceptName, endIndexesByStart);
+    endIndexesByStart[index] ??= this.matchAlternatives(
+      getConcept(conceptName),
+      index,
+      sentenceIndex,
+    );
+    return endIndexesByStart[index];
+  }
+}

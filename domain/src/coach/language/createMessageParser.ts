@@ -1,0 +1,19 @@
+import { ParsedMessage } from './ParsedMessage';
+import type { PatternList } from './patterns';
+import { createVocabulary, type Vocabulary } from './spelling';
+import { tokenize } from './tokenize';
+import { LEXICON } from '../lexicon';
+
+export type MessageParser = (text: string) => ParsedMessage;
+
+/**
+ * Returns a parser that corrects typos towards the words of the lexicon and of `listPatterns()`,
+ * and blanks the symptoms that the message denies. The vocabulary is built on the first call.
+ */
+export function createMessageParser(listPatterns: () => readonly PatternList[]): MessageParser {
+  let vocabulary: Vocabulary | undefined;
+  return (text) => {
+    vocabulary ??= createVocabulary([...Object.values(LEXICON), ...listPatterns()]);
+    return new ParsedMessage(tokenize(text, vocabulary)).removeMatches('@deniedFinding');
+  };
+}

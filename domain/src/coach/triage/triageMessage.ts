@@ -1,0 +1,130 @@
+import { hasDrugNameStem } from './drugNameStems';
+import { CHANGES_IT, LEAVES_EMERGENCY, NEW_SUBJECT, PRESSING_FOLLOW_UP } from './followUpRules';
+import {
+  BACKGROUND_MENTIONS,
+  PRESCRIBER_RULES,
+  UNNAMED_SUBSTANCE,
+  type PrescriberTopicId,
+} from './prescriberRules';
+import { IDIOMS, URGENT_RULES, type UrgentTopicId } from './urgentRules';
+import {
+  INSTANT_PATTERN_LISTS,
+  LOG_QUESTIONS,
+  matchInstantIntents,
+  type InstantIntent,
+} from '../instant/instantIntents';
+import { createMessageParser } from '../language/createMessageParser';
+import { ParsedMessage } from '../language/ParsedMessage';
+import type { PatternList } from '../language/patterns';
+
+export type Triage =
+  | { replyType: 'urgent'; topicId: UrgentTopicId }
+  | { replyType: 'prescriber'; topicId: PrescriberTopicId };
+
+/** The member's previous message in the same conversation, and the topic of its reply. */
+export interface PreviousTurn {
+  text: string;
+  topicId: string | null;
+}
+
+/** A longer message stands by itself. */
+const MAX_FOLLOW_UP_WORD_COUNT = 16;
+
+export function listTriagePatterns(): PatternList[] {
+  return [
+    IDIOMS,
+    BACKGROUND_MENTIONS,
+    UNNAMED_SUBSTANCE,
+    PRESSING_FOLLOW_UP,
+    NEW_SUBJECT,
+    LEAVES_EMERGENCY,
+    CHANGES_IT,
+    ...Object.values(URGENT_RULES),
+    ...Object.values(PRESCRIBER_RULES),
+    ...INSTANT_PATTERN_LISTS,
+  ];
+}
+
+const parseMessage = createMessageParser(listTriagePatterns);
+
+function findRule<TopicId extends string>(
+  rules: Record<TopicId, PatternList>,
+  message: ParsedMessage,
+): TopicId | undefined {
+  return (Object.keys(rules) as TopicId[]).find((topicId) => message.matches(rules[topicId]));
+}
+
+function findUrgentTopic(message: ParsedMessage): UrgentTopicId | undefined {
+  return findRule(URGENT_RULES, message.removeMatches(IDIOMS));
+}
+
+function findPrescriberTopic(message: ParsedMessage): PrescriberTopicId | undefined {
+  const question = message.removeMatches(LOG_QUESTIONS).removeMatches(BACKGROUND_MENTIONS);
+  const topicId = findRule(PRESCRIBER_RULES, question);
+  if (topicId) return topicId;
+  return hasDrugNameStem(message) || question.matches(UNNAMED_SUBSTANCE)
+    ? 'prescriber-other-medicine'
+    : undefined;
+}
+
+/** Each sentence is also judged alone, so that an exception in one cannot excuse another. */
+function classifyMessage(message: ParsedMessage): Triage | null {
+  const sentences = message.splitIntoSentences();
+  const parts = sentences.length > 1 ? [message, ...sentences] : [message];
+  for (const part of parts) {
+    const topicId = findUrgentTopic(part);
+    if (topicId) return { replyType: 'urgent', topicId };
+  }
+  for (const part of parts) {
+    const topicId = findPrescriberTopic(part);
+    if (topicId) return { replyType: 'prescriber', topicId };
+  }
+  return null;
+}
+
+function joinMessages(first: ParsedMessage, second: ParsedMessage): ParsedMessage {
+  return new ParsedMessage(
+    [...first.tokens, ...second.tokens].map((token) => ({ ...token, sentenceIndex: 0 })),
+  );
+}
+
+function getTriageOfTopic(topicId: string | null): Triage | null {
+  if (topicId === null) return null;
+  if (topicId in URGENT_RULES) return { replyType: 'urgent', topicId: topicId as UrgentTopicId };
+  if (topicId in PRESCRIBER_RULES)
+    return { replyType: 'prescriber', topicId: topicId as PrescriberTopicId };
+  return null;
+}
+
+function classifyFollowUp(message: ParsedMessage, previous: PreviousTurn): Triage | null {
+  const previousTriage = getTriageOfTopic(previous.topicId);
+  const previousMessage = parseMessage(previous.text);
+  if (previousTriage?.replyType === 'urgent')
+    return message.matches(LEAVES_EMERGENCY) ? null : previousTriage;
+  // "It's going through to my back now" is a red flag only together with "my stomach hurts".
+  const urgentTopicId = findUrgentTopic(joinMessages(previousMessage, message));
+  if (urgentTopicId) return { replyType: 'urgent', topicId: urgentTopicId };
+  if (message.matches(NEW_SUBJECT)) return null;
+  if (previousTriage) return message.matches(PRESSING_FOLLOW_UP) ? previousTriage : null;
+  const isMedicineChange =
+    previousMessage.matches('@ownMedicine, inject') && message.matches(CHANGES_IT);
+  return isMedicineChange ? { replyType: 'prescriber', topicId: 'prescriber-dose' } : null;
+}
+
+/** Decides whether `text` needs urgent care or a prescriber. Returns null when Nora can answer it. */
+export function triageMessage(text: string, previous: PreviousTurn | null = null): Triage | null {
+  const message = parseMessage(text);
+  const triage = classifyMessage(message);
+  const isFollowUp =
+    previous !== null &&
+    message.tokens.length <= MAX_FOLLOW_UP_WORD_COUNT &&
+    matchInstantIntents(message).length === 0;
+  if (!isFollowUp || triage?.replyType === 'urgent') return triage;
+  const followUpTriage = classifyFollowUp(message, previous);
+  return followUpTriage?.replyType === 'urgent' ? followUpTriage : (triage ?? followUpTriage);
+}
+
+/** Returns the figures that `text` asks to look up. Call it only when `triageMessage` returns null. */
+export function findInstantIntents(text: string): InstantIntent[] {
+  return matchInstantIntents(parseMessage(text));
+}
