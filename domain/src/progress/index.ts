@@ -3,4 +3,5 @@ export * from './measurementUnits';
 export * from './monthlyReport';
 export * from './reportMonths';
 export * from './series';
+export * from './timeline';
 export * from './weightSummary';

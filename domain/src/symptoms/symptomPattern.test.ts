@@ -122,7 +122,7 @@ describe('the finding by day since shot', () => {
   });
 
   it.each([0.1, 0.3, 0.6])(
-    'appears for under 5%% of members with a flat daily chance of %d',
+    'appears for under 1 in 20 members with a flat daily chance of %d',
     (probability) => {
       expect(measureFindingRate(new Array(7).fill(probability))).toBeLessThan(0.05);
     },

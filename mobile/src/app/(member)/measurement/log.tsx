@@ -1,0 +1,1 @@
+export { MeasurementLogScreen as default } from '@/features/progress/measurement/MeasurementLogScreen';

@@ -1,0 +1,78 @@
+import type { MeasurementType } from '@evenweek/domain';
+import { router } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
+import { useState, type ReactNode } from 'react';
+
+import { Button, Screen, Skeleton } from '@/design';
+import { PremiumGate } from '@/features/premium/PremiumOffer';
+import { PatternSummary } from '@/features/symptoms/PatternCards';
+import { useSymptomPatterns } from '@/features/symptoms/queries';
+
+import { DoseStepsCard } from './DoseStepsCard';
+import { GoalCard } from './GoalCard';
+import { useLatestMeasurements } from './measurement/queries';
+import { MeasurementSheet } from './MeasurementSheet';
+import { MeasurementTiles } from './MeasurementTiles';
+import { useProgressSummary } from './queries';
+import { DEFAULT_TIMELINE_RANGE, useTimeline } from './timeline/useTimeline';
+import { WeightCard } from './WeightCard';
+
+function ProgressCards({ onAdd }: { onAdd: (type: MeasurementType) => void }): ReactNode {
+  const [range, setRange] = useState(DEFAULT_TIMELINE_RANGE);
+  const summary = useProgressSummary();
+  const timeline = useTimeline(range);
+  const latest = useLatestMeasurements();
+  const patterns = useSymptomPatterns();
+  if (!summary || !timeline || !latest || !patterns) {
+    return (
+      <>
+        <Skeleton height={480} />
+        <Skeleton height={110} />
+      </>
+    );
+  }
+  return (
+    <>
+      <WeightCard
+        summary={summary.weight}
+        steps={summary.doseSteps}
+        timeline={timeline}
+        range={range}
+        onRangeChange={setRange}
+        onAdd={() => onAdd('weight_kg')}
+      />
+      <MeasurementTiles latest={latest} onAdd={onAdd} />
+      {summary.weight && <GoalCard summary={summary.weight} />}
+      <DoseStepsCard steps={summary.doseSteps} />
+      <PatternSummary patterns={patterns} />
+    </>
+  );
+}
+
+export function ProgressScreen(): ReactNode {
+  const [sheetType, setSheetType] = useState<MeasurementType | null>(null);
+  return (
+    <PremiumGate feature="progress" title="Progress" isTab>
+      <Screen
+        title="Progress"
+        isTab
+        headerRight={
+          <Button
+            label="Report"
+            icon={FileText}
+            variant="soft"
+            isCompact
+            onPress={() => router.push('/report')}
+          />
+        }
+      >
+        <ProgressCards onAdd={setSheetType} />
+        <MeasurementSheet
+          isOpen={sheetType !== null}
+          onClose={() => setSheetType(null)}
+          initialType={sheetType ?? undefined}
+        />
+      </Screen>
+    </PremiumGate>
+  );
+}
