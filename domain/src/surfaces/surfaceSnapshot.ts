@@ -43,7 +43,8 @@ export interface SurfaceSnapshotInput {
   accountId: string;
   history: DoseHistory;
   proteinTodayG: number;
-  proteinTargetG: number;
+  /** Null before onboarding. */
+  proteinTargetG: number | null;
   hasPendingDose: boolean;
   nowMs: number;
   timeZone: string;
@@ -90,8 +91,8 @@ function buildEntry(
     ...describeDoseStatus(summary, date, { isLogged, hasPendingDose }),
     startsAtMs: atMs,
     site: nextSite ? SITE_LABELS[nextSite] : '',
-    protein: describeProtein(proteinG, proteinTargetG),
-    proteinFraction: clamp(proteinG / proteinTargetG, 0, 1),
+    protein: proteinTargetG ? describeProtein(proteinG, proteinTargetG) : '',
+    proteinFraction: proteinTargetG ? clamp(proteinG / proteinTargetG, 0, 1) : 0,
     isLogged,
     buttonLabel: isLogged || hasPendingDose ? '' : `Log ${formatDose(currentDoseMg)}`,
     receipt: describeReceipt(summary, date, findDoseDoubt(tap, history, timeZone)),

@@ -1,0 +1,1 @@
+export { AssistantDoseScreen as default } from '@/features/surfaces/AssistantDoseScreen';

@@ -1,0 +1,1 @@
+export { ConfirmDoseScreen as default } from '@/features/surfaces/ConfirmDoseScreen';

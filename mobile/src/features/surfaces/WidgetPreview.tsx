@@ -1,0 +1,88 @@
+import type { SurfaceEntry } from '@evenweek/domain';
+import { LinearGradient } from 'expo-linear-gradient';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import {
+  Column,
+  createThemedStyles,
+  Icon,
+  RADIUS,
+  Row,
+  SIZE,
+  SPACING,
+  Text,
+  useTheme,
+} from '@/design';
+import { WIDGET_PALETTE } from '@/services/surfaces/widgetStyle';
+
+export const WIDGET_PREVIEW_HEIGHT = 164;
+
+/** A picture of the wide widget with the member's own figures. */
+export function WidgetPreview({ entry }: { entry: SurfaceEntry }): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <LinearGradient
+      accessible
+      role="img"
+      aria-label={`Widget preview: ${entry.headline}. ${entry.detail}`}
+      colors={[colors.heroStart, colors.heroEnd]}
+      style={styles.widget}
+    >
+      <Column gap="xxs">
+        <Text variant="heading" color="onHero">
+          {entry.headline}
+        </Text>
+        <Text variant="caption" color="onHeroMuted">
+          {entry.detail}
+        </Text>
+        {entry.site ? (
+          <Text variant="caption" color="onHeroMuted">
+            Next site: {entry.site}
+          </Text>
+        ) : null}
+      </Column>
+      <Row gap="lg">
+        {entry.protein ? (
+          <Column gap="xs" isFlexible>
+            <Text variant="caption" color="onHeroMuted">
+              {entry.protein}
+            </Text>
+            <View style={styles.track}>
+              <View style={[styles.fill, { width: `${100 * entry.proteinFraction}%` }]} />
+            </View>
+          </Column>
+        ) : null}
+        {entry.buttonLabel ? (
+          <View style={styles.button}>
+            <Text variant="bodyStrong" color="onHeroInverse">
+              {entry.buttonLabel}
+            </Text>
+          </View>
+        ) : null}
+        {entry.isLogged && <Icon icon={CircleCheck} color="onHero" size={32} />}
+      </Row>
+    </LinearGradient>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, scheme }) => ({
+  widget: {
+    minHeight: WIDGET_PREVIEW_HEIGHT,
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+    padding: SPACING.lg,
+    borderRadius: RADIUS.lg,
+  },
+  track: { height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.heroOverlay },
+  fill: { height: 6, borderRadius: RADIUS.pill, backgroundColor: WIDGET_PALETTE[scheme].protein },
+  button: {
+    minHeight: SIZE.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xl,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.onHero,
+  },
+}));
