@@ -44,7 +44,9 @@ export function buildAccountRecords(): RecordWrite[] {
       id: '2027-01-11',
       date: '2027-01-11',
       tag: 'gentle',
-      meals: [{ mealId: 'soup', servings: 0.75, isSwapped: true }],
+      settingsKey: 'key',
+      targetKcal: 1500,
+      meals: [{ mealId: 'soup', slot: 'lunch', servings: 0.75, isSwapped: true }],
     },
     groceryItem: {
       id: 'grocery',

@@ -1,2 +1,3 @@
 export * from './planReminders';
 export * from './tabletTiming';
+export { createDoseReminderText } from './reminderText';

@@ -1,0 +1,1 @@
+export { FoodPreferencesScreen as default } from '@/features/settings/FoodPreferencesScreen';

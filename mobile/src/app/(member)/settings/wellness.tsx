@@ -1,0 +1,1 @@
+export { WellnessScreen as default } from '@/features/settings/StatementScreens';
