@@ -23,13 +23,11 @@ export async function createSession(
   member: Member,
 ): Promise<Session> {
   const token = randomBytes(32).toString('base64url');
-  await database
-    .insert(sessions)
-    .values({
-      tokenHash: hashSecret(token),
-      userId: member.id,
-      expiresAtMs: getNowMs() + SESSION_LIFETIME_MS,
-    });
+  await database.insert(sessions).values({
+    tokenHash: hashSecret(token),
+    userId: member.id,
+    expiresAtMs: getNowMs() + SESSION_LIFETIME_MS,
+  });
   return { token, account: member };
 }
 

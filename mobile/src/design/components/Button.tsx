@@ -18,6 +18,7 @@ const VARIANTS = {
   soft: { foreground: 'primary', background: 'primarySoft' },
   outline: { foreground: 'text', background: 'surface', border: 'border' },
   plain: { foreground: 'primary' },
+  muted: { foreground: 'textMuted' },
   danger: { foreground: 'onDanger', background: 'danger' },
   dangerSoft: { foreground: 'danger', background: 'dangerTint' },
   hero: { foreground: 'onHeroInverse', background: 'onHero' },

@@ -1,25 +1,18 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { useState, type ReactNode } from 'react';
 
-import { Sheet, TextField } from '@/design';
-
+import { PlusSheet, type PlusSheetName } from './PlusSheet';
 import { TabBar } from './TabBar';
 
 export function TabsLayout(): ReactNode {
-  const [isPlusSheetOpen, setIsPlusSheetOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useState<PlusSheetName | null>(null);
   return (
     <>
       <Tabs
-        screenOptions={{ headerShown: false, freezeOnBlur: true }}
-        tabBar={(props) => <TabBar {...props} onPlusPress={() => setIsPlusSheetOpen(true)} />}
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} onPlusPress={() => setOpenSheet('menu')} />}
       />
-      <Sheet
-        isOpen={isPlusSheetOpen}
-        onClose={() => setIsPlusSheetOpen(false)}
-        title="Log something"
-      >
-        <TextField label="Note" />
-      </Sheet>
+      <PlusSheet openSheet={openSheet} onChange={setOpenSheet} />
     </>
   );
 }
