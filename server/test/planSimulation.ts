@@ -71,8 +71,7 @@ export function createSeededPlanInputs(meals: readonly MealTemplate[], count: nu
     const takenAtMs = NOW_MS - member.daysSinceShot * DAY_MS;
     const frequency = member.isDaily ? 'daily' : 'weekly';
     const calendar = buildPlanCalendar({
-      nowMs: NOW_MS,
-      timeZone: 'UTC',
+      today: TODAY,
       profile,
       medications: [buildMedication({ frequency, shotWeekday: new Date(takenAtMs).getUTCDay() })],
       doses: [buildDoseLog({ takenAtMs })],

@@ -6,8 +6,9 @@ import { PLAN_TAGS } from './planTag';
 export const COURSES = ['breakfast', 'main', 'snack', 'top_up'] as const;
 export type Course = (typeof COURSES)[number];
 
-/** In the order of the grocery list. */
+/** In the order of the grocery list. The first holds the member's own items. */
 export const AISLES = [
+  'other',
   'produce',
   'meat_fish',
   'chilled',
@@ -16,7 +17,6 @@ export const AISLES = [
   'tins',
   'dry_goods',
   'cupboard',
-  'other',
 ] as const;
 export type Aisle = (typeof AISLES)[number];
 

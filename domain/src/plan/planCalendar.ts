@@ -6,7 +6,7 @@ import {
   listUpcomingDoseDates,
 } from '../dose/schedule';
 import type { DoseLog, Medication, Profile, SymptomLog } from '../records';
-import { addDaysToDate, getLocalDate, listDates, type LocalDate } from '../time';
+import { addDaysToDate, listDates, type LocalDate } from '../time';
 import { getCycleStatus, type Period } from './cyclePhase';
 import { getPlanTag, type PlanTag } from './planTag';
 
@@ -22,8 +22,7 @@ export interface CalendarDay {
 }
 
 export interface PlanCalendarInput {
-  nowMs: number;
-  timeZone: string;
+  today: LocalDate;
   profile: Pick<Profile, 'cycleTracking' | 'isPregnantOrBreastfeeding'>;
   medications: readonly Medication[];
   /** The latest few are sufficient. */
@@ -34,11 +33,10 @@ export interface PlanCalendarInput {
 
 /** Tags today and the six days after it. Today counts logged doses; later days also assume scheduled ones. */
 export function buildPlanCalendar(input: PlanCalendarInput): CalendarDay[] {
-  const { nowMs, timeZone, profile, doses } = input;
-  const today = getLocalDate(nowMs, timeZone);
+  const { today, profile, doses } = input;
   const medication = findCurrentMedication(input.medications);
   const isDailyMedicine = medication !== null && getIntervalDays(medication) === 1;
-  const scheduledDoses = medication ? listScheduledDoses(medication, input, today) : [];
+  const scheduledDoses = medication ? listScheduledDoses(medication, input) : [];
   const trendStartDate = addDaysToDate(today, 1 - PLAN_DAY_COUNT);
   const nauseaLogCount = input.symptomLogs.filter(
     ({ symptom, localDate }) =>
@@ -66,11 +64,11 @@ export function buildPlanCalendar(input: PlanCalendarInput): CalendarDay[] {
 
 function listScheduledDoses(
   medication: Medication,
-  { doses, nowMs, timeZone }: PlanCalendarInput,
-  today: LocalDate,
+  { doses, today }: PlanCalendarInput,
 ): { localDate: LocalDate }[] {
   const medicationDoses = doses.filter(({ medicationId }) => medicationId === medication.id);
-  const nextDose = getNextDose(medication, medicationDoses, nowMs, timeZone);
+  // Only the date of the next dose is used, and it is the same in every zone.
+  const nextDose = getNextDose(medication, medicationDoses, Date.parse(today), 'UTC');
   const lastDate = addDaysToDate(today, PLAN_DAY_COUNT - 1);
   return listUpcomingDoseDates(medication, nextDose, today, lastDate).map((localDate) => ({
     localDate,

@@ -56,9 +56,11 @@ function listNotices(input: PlanInput, week: readonly DraftDay[], draft: DraftDa
 
   const notices: PlanNotice[] = [];
   if (listEmptySlots(input, entries).length > 0) notices.push('missingMeals');
-  if (proteinG < goal.proteinG * SUFFICIENT_PROTEIN_FRACTION) notices.push('shortOfProtein');
-  if (input.hasProteinLimit && Math.round(proteinG) > goal.proteinG)
-    notices.push('overProteinLimit');
+  if (input.hasProteinLimit) {
+    if (Math.round(proteinG) > goal.proteinG) notices.push('overProteinLimit');
+  } else if (proteinG < goal.proteinG * SUFFICIENT_PROTEIN_FRACTION) {
+    notices.push('shortOfProtein');
+  }
   if (kcal < goal.kcal * SUFFICIENT_ENERGY_FRACTION) notices.push('shortOfEnergy');
   if (entries.some(isOverWeeklyLimit)) notices.push('repeatedMeals');
   return notices;

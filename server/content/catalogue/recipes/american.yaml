@@ -375,7 +375,7 @@
   course: snack
   tags: [standard, full]
   minutes: 4
-  art: dip
+  art: white-dip
   ingredients:
     apple: 1
     peanut-butter: 2 tsp

@@ -368,7 +368,7 @@
   course: snack
   tags: [standard, full]
   minutes: 3
-  art: dip
+  art: pear
   ingredients:
     pear: 1
     walnuts: 12 g

@@ -326,7 +326,7 @@
   course: snack
   tags: [gentle, standard, full]
   minutes: 5
-  art: dip
+  art: white-dip
   ingredients:
     cannellini: 90 g
     carrot: 1
@@ -342,7 +342,7 @@
   course: snack
   tags: [gentle, standard, full]
   minutes: 5
-  art: bowl-brown
+  art: mousse
   ingredients:
     cocoa: 1 tbsp
     silken-tofu: 180 g

@@ -240,7 +240,7 @@
   course: snack
   tags: [gentle, standard, full]
   minutes: 5
-  art: dip
+  art: green-dip
   ingredients:
     edamame: 130 g
     lemon: 0.25

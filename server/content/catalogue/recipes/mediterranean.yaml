@@ -330,7 +330,7 @@
   course: snack
   tags: [gentle, standard, full]
   minutes: 5
-  art: dip
+  art: white-dip
   ingredients:
     cucumber: 80 g
     yogurt: 150 g

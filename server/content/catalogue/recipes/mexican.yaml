@@ -259,7 +259,7 @@
   course: snack
   tags: [standard, full]
   minutes: 6
-  art: dip
+  art: green-dip
   ingredients:
     broad-beans: 120 g
     pumpkin-seeds: 2 tbsp

@@ -24,7 +24,7 @@
   course: breakfast
   tags: [gentle, standard]
   minutes: 10
-  art: plate-scramble
+  art: plate-eggs
   ingredients:
     egg: 2
     dill: 3 g
@@ -42,7 +42,7 @@
   course: breakfast
   tags: [standard, full]
   minutes: 12
-  art: dip
+  art: green-dip
   ingredients:
     broad-beans: 220 g
     tomato: 0.5
@@ -260,7 +260,7 @@
   course: snack
   tags: [standard, full]
   minutes: 10
-  art: plate-scramble
+  art: plate-eggs
   ingredients:
     egg: 2
     cherry-tomatoes: 80 g
@@ -275,7 +275,7 @@
   course: snack
   tags: [standard, full]
   minutes: 6
-  art: dip
+  art: green-dip
   ingredients:
     peas: 100 g
     red-pepper: 0.5

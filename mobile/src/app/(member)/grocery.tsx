@@ -1,0 +1,1 @@
+export { GroceryScreen as default } from '@/features/grocery/GroceryScreen';

@@ -1,0 +1,50 @@
+import type { PlanEntry } from '@evenweek/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Column, SPACING, Text, Touchable } from '@/design';
+
+import { MealArt } from './MealArt';
+import { formatFibreAndEnergy, formatProtein } from './planText';
+
+interface MealSummaryProps {
+  entry: PlanEntry;
+  /** The line above the title. */
+  caption: string;
+  onPress: () => unknown;
+  /** Shown at the end, inside the pressable area. */
+  children?: ReactNode;
+}
+
+/** A pressable row with a meal's picture, title and nutrients. */
+export function MealSummary({ entry, caption, onPress, children }: MealSummaryProps): ReactNode {
+  const { title } = entry.meal;
+  return (
+    <Touchable
+      accessibilityLabel={`${caption}, ${title}, ${formatProtein(entry)}, ${formatFibreAndEnergy(entry)}`}
+      onPress={onPress}
+      pressedScale={0.98}
+      style={styles.row}
+    >
+      <MealArt meal={entry.meal} />
+      <Column isFlexible>
+        <Text variant="caption" color="textMuted">
+          {caption}
+        </Text>
+        <Text variant="bodyStrong" style={styles.title}>
+          {title}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          <Text variant="captionStrong">{formatProtein(entry)}</Text> ·{' '}
+          {formatFibreAndEnergy(entry)}
+        </Text>
+      </Column>
+      {children}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  title: { lineHeight: 20, marginVertical: 1 },
+});
