@@ -21,10 +21,10 @@ import {
   Text,
 } from '@/design';
 import { capitalize } from '@/features/dose/doseText';
-import { AmountField } from '@/features/dose/log/AmountField';
-import { describeHighAmount } from '@/features/dose/log/highAmount';
 import { useDoseSubmission } from '@/features/dose/log/useDoseSubmission';
 import type { DoseState } from '@/features/dose/queries';
+import { DoseAmountField } from '@/features/medication/DoseAmountField';
+import { getHighDoseQuestion } from '@/features/medication/medicineForm';
 import { useTimeZone, useToday } from '@/services/clock';
 
 import { describeDoubt, describeTapMoment, describeTapSource } from './externalDoseText';
@@ -68,7 +68,7 @@ export function ExternalDoseForm({
   async function logDose(isAmountConfirmed: boolean): Promise<void> {
     setHasSubmitted(true);
     if (!amount.isValid) return;
-    const question = isAmountConfirmed ? null : describeHighAmount(medication, amount.value);
+    const question = isAmountConfirmed ? null : getHighDoseQuestion(medication, amount.value);
     setHighAmountQuestion(question);
     if (question) return;
     await submitDose({
@@ -113,11 +113,11 @@ export function ExternalDoseForm({
             onChange={setMedicationId}
           />
         )}
-        <AmountField
-          medication={medication}
+        <DoseAmountField
+          label="Amount"
+          productId={medication.productId}
           text={amountText}
           error={hasSubmitted && !amount.isValid ? amount.message : undefined}
-          shortcutsMg={doubt?.type === 'amount' ? [dose.doseMg, doubt.otherDoseMg] : undefined}
           onChangeText={setAmountText}
         />
       </Card>

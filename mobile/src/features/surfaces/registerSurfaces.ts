@@ -2,15 +2,17 @@ import { createSignedOutSnapshot, type ExternalDose, type SurfaceSnapshot } from
 
 import { openAccountStore } from '@/db/accountStores';
 import { readSession } from '@/features/account/sessionStorage';
+import { reconcileReminders } from '@/features/reminders/reconcileReminders';
 import type { Services } from '@/services/services';
 
 import { readSurfaceSnapshot } from './readSurfaceSnapshot';
 import { submitExternalDose } from './submitExternalDose';
 
 async function handleWidgetEvent(
-  { secureStorage, sqlite, locale }: Services,
+  services: Services,
   tap: ExternalDose | null,
 ): Promise<SurfaceSnapshot> {
+  const { secureStorage, sqlite, locale } = services;
   const session = await readSession(secureStorage);
   if (!session) return createSignedOutSnapshot();
   const accountId = session.account.id;
@@ -19,7 +21,10 @@ async function handleWidgetEvent(
     accountId,
     timeZone: locale.getTimeZone(),
   };
-  if (tap) await submitExternalDose(member, tap);
+  if (tap) {
+    await submitExternalDose(member, tap);
+    await reconcileReminders({ services, store: member.store, accountId });
+  }
   return readSurfaceSnapshot(member);
 }
 
