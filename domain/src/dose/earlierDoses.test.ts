@@ -32,6 +32,10 @@ describe('listEarlierDoses', () => {
     expect(listEarlierDates({}, [lateDose])[0]).toBe('2027-01-04');
   });
 
+  it('omits the shot day just before an off-day first log', () => {
+    expect(listEarlierDates({}, [buildDoseLog({ localDate: '2027-01-12' })])[0]).toBe('2027-01-04');
+  });
+
   it('counts an interval back from the first log', () => {
     const dates = listEarlierDates({ frequency: 'interval', intervalDays: 10 }, [buildDoseLog()]);
 

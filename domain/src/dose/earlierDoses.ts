@@ -1,5 +1,5 @@
 import type { DoseLog, Medication, TitrationStep } from '../records';
-import { addDaysToDate, type LocalDate } from '../time';
+import { addDaysToDate, countDaysBetween, type LocalDate } from '../time';
 import { findStepOnDate } from './doseSummary';
 import { findScheduledDateFrom, getIntervalDays } from './schedule';
 
@@ -25,6 +25,10 @@ export function listEarlierDoses(
   const boundaryDate = loggedDates.sort()[0] ?? firstDueDate;
   const earlierDoses: EarlierDose[] = [];
   let localDate = addDaysToDate(findScheduledDateFrom(medication, boundaryDate), -intervalDays);
+  // A first log less than half an interval after a scheduled date is that date's dose.
+  if (doses.length > 0 && countDaysBetween(localDate, boundaryDate) < intervalDays / 2) {
+    localDate = addDaysToDate(localDate, -intervalDays);
+  }
   while (localDate >= medication.startDate) {
     const doseMg = findStepOnDate(steps, localDate)?.doseMg ?? medication.initialDoseMg;
     earlierDoses.push({ localDate, doseMg });

@@ -23,6 +23,7 @@ import { useStore } from '@/db/store';
 import {
   Button,
   Card,
+  Chip,
   ChoiceChips,
   Column,
   ConfirmSheet,
@@ -37,6 +38,8 @@ import {
   TimeField,
   useDiscardGuard,
 } from '@/design';
+import { DoseAmountField } from '@/features/medication/DoseAmountField';
+import { getHighDoseQuestion } from '@/features/medication/medicineForm';
 import { getCurrentMoment, useNowMs, useTimeZone, useToday } from '@/services/clock';
 import { useServices } from '@/services/services';
 
@@ -46,8 +49,6 @@ import type { DoseState } from '../queries';
 import type { DoseRequest } from '../recordDose';
 import { BodyDiagram } from '../sites/BodyDiagram';
 import { listRecentSites } from '../sites/recentSites';
-import { AmountField } from './AmountField';
-import { describeHighAmount } from './highAmount';
 import { useDoseSubmission } from './useDoseSubmission';
 
 const DIAGRAM_WIDTH = 232;
@@ -128,7 +129,7 @@ export function DoseForm({
       note: note.trim() || null,
     };
     const message =
-      amount.value === defaultMg ? null : describeHighAmount(medication, amount.value);
+      amount.value === defaultMg ? null : getHighDoseQuestion(medication, amount.value);
     if (message) setHighAmount({ request, message });
     else await submitDose(request);
   }
@@ -162,7 +163,17 @@ export function DoseForm({
         <Notice
           title="Which amount did you take?"
           message={`You were on ${formatDose(summary.currentDoseMg)}. The step you entered for ${formatDose(differingStep.doseMg)} began ${formatOnDate(differingStep.startDate, today)}.`}
-        />
+        >
+          {[summary.currentDoseMg, differingStep.doseMg].map((doseMg) => (
+            <Chip
+              key={doseMg}
+              role="radio"
+              label={formatDose(doseMg)}
+              isSelected={amountText === String(doseMg)}
+              onPress={() => applyEdit({ amountText: String(doseMg) })}
+            />
+          ))}
+        </Notice>
       )}
       {isNewCurrentDose && !summary.nextDose && (
         <Notice
@@ -185,11 +196,11 @@ export function DoseForm({
             {medication.name}
           </Text>
         )}
-        <AmountField
-          medication={medication}
+        <DoseAmountField
+          label="Amount"
+          productId={differingStep ? null : medication.productId}
           text={amountText}
           error={errors.amount}
-          shortcutsMg={differingStep ? [summary.currentDoseMg, differingStep.doseMg] : undefined}
           onChangeText={(text) => applyEdit({ amountText: text })}
         />
         <DateField
