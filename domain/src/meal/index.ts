@@ -1,1 +1,2 @@
+export * from './foodItems';
 export * from './nutrientTotals';

@@ -1,0 +1,1 @@
+export { LogMealScreen as default } from '@/features/meals/LogMealScreen';
