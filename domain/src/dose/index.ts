@@ -1,3 +1,4 @@
+export * from './countdown';
 export * from './doseSummary';
 export * from './doseTiming';
 export * from './earlierDoses';

@@ -1,4 +1,4 @@
-import { buildLevelModel, readCurrentLevel } from '@evenweek/domain';
+import { buildLevelModel, formatCountdown, readCurrentLevel } from '@evenweek/domain';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -17,7 +17,7 @@ import {
 } from '@/design';
 import { useNowMs, useTimeZone, useToday } from '@/services/clock';
 
-import { formatCountdown, formatDaysSinceShot, formatMedicineLine } from './doseText';
+import { formatDaysSinceShot, formatMedicineLine } from './doseText';
 import { WeekLevelLine } from './level/WeekLevelLine';
 import { useDoseState, type DoseState } from './queries';
 

@@ -1,4 +1,5 @@
 import {
+  countDaysBetween,
   countDaysLate,
   formatCount,
   formatDose,
@@ -14,15 +15,17 @@ import {
 
 import { formatClockTime, formatLocalTime } from '@/design';
 
+const HALF_YEAR_DAYS = 183;
+
 export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-/** "9 Jan", with the year when it is not the current one. */
+/** "9 Jan", with the year when it is over half a year from `today`. */
 export function formatShortDate(date: LocalDate, today: LocalDate, pattern = 'd MMM'): string {
   return formatLocalDate(
     date,
-    date.slice(0, 4) === today.slice(0, 4) ? pattern : `${pattern} yyyy`,
+    Math.abs(countDaysBetween(today, date)) <= HALF_YEAR_DAYS ? pattern : `${pattern} yyyy`,
   );
 }
 
@@ -48,21 +51,6 @@ export function formatSchedule({
     interval: `Every ${intervalDays} days`,
   };
   return `${days[frequency]} at ${formatLocalTime(doseTime)}`;
-}
-
-export function formatCountdown(
-  { medication, nextDose, lastDose }: DoseSummary,
-  today: LocalDate,
-): string {
-  const noun = getDoseNoun(medication.route);
-  if (!nextDose) return medication.endDate ? 'Medicine stopped' : `${capitalize(noun)}s paused`;
-  if (nextDose.state === 'overdue') return `Due since ${formatRelativeDate(nextDose.date, today)}`;
-  const isFirst = lastDose?.medicationId !== medication.id && medication.startDate >= today;
-  if (nextDose.state === 'dueToday')
-    return isFirst ? `First ${noun} today` : `${capitalize(noun)} due today`;
-  const countdown =
-    nextDose.daysUntil === 1 ? 'tomorrow' : `in ${formatCount(nextDose.daysUntil, 'day')}`;
-  return `${isFirst ? 'First' : 'Next'} ${noun} ${countdown}`;
 }
 
 export function formatDaysSinceShot({ medication, daysSinceShot }: DoseSummary): string {

@@ -18,6 +18,8 @@ import type { DosePill } from './doseMarkers';
 const PILL_HEIGHT = 20;
 const DATE_LABEL_WIDTH = 36;
 const DATE_LABEL_SPACING = 41;
+/** Across the layer's three windows. */
+const MAX_TICK_COUNT = 17;
 const TEXT_PROPS = { fontSize: TEXT_STYLES.label.fontSize, textAnchor: 'middle' } as const;
 
 /** A logged dose is tinted, a change of dose is solid, and a projected dose is outlined. */
@@ -70,7 +72,7 @@ export function LevelAxis({ model, layer, pills, edgeXs }: LevelAxisProps): Reac
   const ticks = listDateTicks(
     getLocalDate(layer.startMs, timeZone),
     getLocalDate(layer.endMs, timeZone),
-    layer.width / DATE_LABEL_SPACING,
+    Math.min(MAX_TICK_COUNT, layer.width / DATE_LABEL_SPACING),
     getLocalDate(anchorMs, timeZone),
   );
   // Weekly ticks sit exactly under the pills of on-time doses; finer ones label the middle of their day.

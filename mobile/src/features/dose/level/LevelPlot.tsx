@@ -43,7 +43,7 @@ function SeriesCurve({
   const color = colors[TONES[getSeriesTone(model, series)].color];
   const paths = buildLevelPaths(
     series,
-    { ...layer, nowMs: model.nowMs },
+    { startMs: layer.startMs, nowMs: model.nowMs, endMs: Math.min(layer.endMs, model.endMs) },
     { getX: layer.getX, getY: getLevelY },
   );
   const doseXs = series.curve.doseTimesMs.slice(-2).map(layer.getX);

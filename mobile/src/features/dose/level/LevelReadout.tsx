@@ -43,7 +43,7 @@ export function LevelReadout({
       chartWidth={chartWidth}
       title={reading?.title ?? null}
       detail={reading?.detail}
-      hint="Drag the curve to read any day"
+      hint="Drag the curve to read it, or the dates to scroll"
     />
   );
 }

@@ -15,9 +15,8 @@ export interface DosePill extends DoseMarker {
   width: number;
 }
 
-const PILL_CHARACTER_WIDTH = 6;
-const PILL_PADDING = 10;
-const PILL_MINIMUM_WIDTH = 24;
+const PILL_CHARACTER_WIDTH = 5;
+const PILL_PADDING = 18;
 const PILL_GAP = 2;
 
 /** Returns a marker for every dose of every series, in ascending time order. */
@@ -42,7 +41,7 @@ function selectPills(
 ): DosePill[] {
   const pills = markers.map((marker) => {
     const label = formatLabel(marker.dose.doseMg);
-    const width = Math.max(PILL_MINIMUM_WIDTH, label.length * PILL_CHARACTER_WIDTH + PILL_PADDING);
+    const width = label.length * PILL_CHARACTER_WIDTH + PILL_PADDING;
     return { ...marker, label, width };
   });
   const maximumWidth = pills.reduce((maximum, { width }) => Math.max(maximum, width), 0);

@@ -1,4 +1,4 @@
-import { formatRelativeDate, SITE_LABELS } from '@evenweek/domain';
+import { formatCountdown, formatRelativeDate, SITE_LABELS } from '@evenweek/domain';
 import { router } from 'expo-router';
 import Pill from 'lucide-react-native/icons/pill';
 import Syringe from 'lucide-react-native/icons/syringe';
@@ -8,7 +8,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Button, Card, Column, createThemedStyles, IconTile, RADIUS, Row, Text } from '@/design';
 import { useToday } from '@/services/clock';
 
-import { capitalize, formatCountdown, formatMedicineLine } from '../doseText';
+import { capitalize, formatMedicineLine } from '../doseText';
 import type { DoseState } from '../queries';
 import { BodyDiagram } from './BodyDiagram';
 import { listRecentSites } from './recentSites';
