@@ -12,11 +12,11 @@ export function MeasurementFigure({
 }): ReactNode {
   return (
     <Text variant={variant} maxFontSizeMultiplier={1.4}>
-      {text.split(/( [a-z]+ ?)/).map((part, index) =>
+      {text.split(/( [a-z]+)/).map((part, index) =>
         index % 2 === 0 ? (
           part
         ) : (
-          <Text key={index} variant="caption" color="textMuted">
+          <Text key={index} variant="body" color="textMuted">
             {part}
           </Text>
         ),

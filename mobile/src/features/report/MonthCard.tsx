@@ -47,7 +47,7 @@ function SummaryRow({ label, figure, details }: SummaryItem): ReactNode {
         </Row>
         {details.length > 0 && (
           <Text variant="caption" color="textMuted">
-            {details.join(' · ')}
+            {details.join('\n')}
           </Text>
         )}
       </Column>

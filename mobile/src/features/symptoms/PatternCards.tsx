@@ -12,7 +12,7 @@ import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   Card,
@@ -23,11 +23,11 @@ import {
   ListRow,
   Row,
   Skeleton,
-  SPACING,
   Text,
   TouchableCard,
 } from '@/design';
 
+import { ChipScroller } from './ChipScroller';
 import { describePatternCounts, PatternChart } from './PatternChart';
 import { useSymptomPatterns, type SymptomPatterns } from './queries';
 
@@ -105,14 +105,7 @@ export function PatternExplorer(): ReactNode {
           {footnotes.join(' ')}
         </Text>
       )}
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label="Symptom shown"
-        showsHorizontalScrollIndicator={false}
-        style={styles.scroller}
-        contentContainerStyle={styles.scrollerContent}
-      >
+      <ChipScroller role="radiogroup" aria-label="Symptom shown">
         {[overall, ...bySymptom].map(({ symptom }) => (
           <Chip
             key={symptom ?? 'all'}
@@ -122,7 +115,7 @@ export function PatternExplorer(): ReactNode {
             onPress={() => setSelectedSymptom(symptom)}
           />
         ))}
-      </ScrollView>
+      </ChipScroller>
     </Card>
   );
 }
@@ -163,6 +156,4 @@ export function PatternSummary({
 
 const styles = StyleSheet.create({
   heading: { flexShrink: 1 },
-  scroller: { marginHorizontal: -SPACING.lg },
-  scrollerContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 });

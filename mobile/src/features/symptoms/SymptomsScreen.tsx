@@ -25,7 +25,7 @@ import { useToday } from '@/services/clock';
 
 import { PatternExplorer } from './PatternCards';
 import { useSymptomHistory, type SymptomHistoryEntry } from './queries';
-import { openSymptomLog, SymptomChips } from './SymptomChips';
+import { openSymptomLog, SymptomGrid } from './SymptomChips';
 import { SymptomEditor } from './SymptomEditor';
 
 const PAGE_SIZE = 50;
@@ -73,7 +73,7 @@ function SymptomsOverview(): ReactNode {
   const entries = useSymptomHistory(limit);
   const header = (
     <Column gap="md">
-      <SymptomChips isExpanded />
+      <SymptomGrid />
       {isPremium ? <PatternExplorer /> : <PremiumOffer feature="symptomPatterns" />}
       <SectionHeader title="History" />
     </Column>

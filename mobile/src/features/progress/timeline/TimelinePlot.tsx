@@ -29,6 +29,14 @@ export function TimelinePlot({ layout }: { layout: TimelineLayout }): ReactNode 
   const width = plotWidth + AXIS_WIDTH;
   return (
     <Svg width={width} height={height + DATE_AXIS_HEIGHT} aria-hidden>
+      {bands.length === 0 && (
+        <Rect
+          width={plotWidth}
+          height={WEIGHT_PLOT_HEIGHT}
+          rx={RADIUS.sm}
+          fill={colors.background}
+        />
+      )}
       {bands.map((band, index) => (
         <Fragment key={index}>
           <Rect

@@ -22,8 +22,8 @@ import { listDateTicks } from '@/design/charts/dateTicks';
 import { selectSpacedItems } from '@/design/charts/selectSpacedItems';
 
 export const WEIGHT_PLOT_HEIGHT = 168;
-export const LANE_LABEL_HEIGHT = 26;
-export const LANE_PLOT_HEIGHT = 26;
+export const LANE_LABEL_HEIGHT = 30;
+const LANE_PLOT_HEIGHT = 28;
 export const LANE_HEIGHT = LANE_LABEL_HEIGHT + LANE_PLOT_HEIGHT;
 /** The space to the right of the plots, for the weight labels. */
 export const AXIS_WIDTH = 44;
@@ -79,7 +79,7 @@ function createLane(type: MeasurementType, points: readonly DatedValue[], getX: 
   const values = points.map((point) => point.value);
   const getY = scaleLinear(
     [Math.min(...values), Math.max(...values)],
-    [LANE_PLOT_HEIGHT - POINT_INSET, POINT_INSET],
+    [LANE_PLOT_HEIGHT - POINT_INSET, POINT_INSET + 2],
   );
   return {
     type,
@@ -172,7 +172,7 @@ export function createTimelineLayout(
   const entryDates = new Set(
     Object.values(series).flatMap((points) => points.map((point) => point.localDate)),
   );
-  const dateTicks = listDateTicks(period.startDate, period.endDate, 4)
+  const dateTicks = listDateTicks(period.startDate, period.endDate, 5)
     .map(({ date, label }) => ({ x: getX(date), label }))
     .filter(({ x }) => x > DATE_LABEL_GAP / 3);
   const weightTicks =
