@@ -64,7 +64,7 @@ export const DRINKS_TABLE: FoodTable = {
     ['Iced latte', ['iced latte coffee'], '92102500', 27, 1.8, 0, { serving: 360, cup: 240, small: 360, medium: 480, large: 600 }],
     ['Frappuccino', ['frappe', 'frozen coffee drink', 'frozen coffee'], '92101920', 68, 1.6, 0, { serving: 372, cup: 248, small: 372, medium: 496, large: 620 }],
     ['Bottled coffee drink', [], '92171000', 71, 2, 0, { serving: 341, bottle: 202, cup: 248 }],
-    ['Tea', ['black tea', 'english breakfast tea', 'earl grey'], '92302000', 1, 0, 0, { serving: 360, cup: 240, small: 360, medium: 480, large: 600 }],
+    ['Tea', ['hot tea', 'hot sweet tea', 'black tea', 'english breakfast tea', 'earl grey'], '92302000', 1, 0, 0, { serving: 360, cup: 240, small: 360, medium: 480, large: 600 }],
     ['Green tea', ['matcha'], '92303010', 1, 0.2, 0, { serving: 360, cup: 240, small: 360, medium: 480, large: 600 }],
     ['Herbal tea', ['peppermint tea', 'mint tea', 'rooibos'], '92306000', 1, 0, 0, { serving: 360, cup: 240, small: 360, medium: 480, large: 600 }],
     ['Camomile tea', ['chamomile tea'], '92306700', 1, 0, 0, { serving: 360, cup: 240, small: 360, medium: 480, large: 600 }],

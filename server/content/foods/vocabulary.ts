@@ -16,6 +16,7 @@ export const SYNONYMS: Record<string, string> = {
   decaf: 'decaffeinated',
   doughnut: 'donut',
   dried: 'dehydrated',
+  ensureplus: 'ensure plus',
   fatfree: 'fat free, nonfat, non fat, no fat, zero fat',
   fibre: 'fiber',
   fillet: 'filet',

@@ -1,16 +1,17 @@
 import type { Food, FoodName } from './food';
 import { EVERYDAY_FOOD_TABLES } from '../../../content/foods';
 import type { FoodGroup } from '../../../content/foods/foodRow';
-import { listTerms, tokenize } from '../text/tokenize';
+import { listTerms, selectNameTerms, tokenize } from '../text/tokenize';
 
 function createFoodName(food: Food, text: string): FoodName {
   const [headPart = text] = text.split(/ (?:with|on|in|made|from) |, (?!.* and )/);
+  const tokens = tokenize(text);
   return {
     food,
-    terms: [...new Set(listTerms(text))],
+    terms: [...new Set(selectNameTerms(tokens))],
     headTerm: listTerms(headPart).at(-1) ?? '',
     descriptors: [],
-    hasConnector: tokenize(text).some(({ kind }) => kind === 'connector'),
+    hasConnector: tokens.some(({ kind }) => kind === 'connector'),
     penalty: 0,
   };
 }

@@ -20,6 +20,8 @@ const SCORES = {
   item: -0.3,
   /** The name lacks the last food noun of its phrase: "chocolate" for "chocolate cake". */
   missedHead: -1.2,
+  /** Separates "chicken salad" from "salad with chicken". */
+  missedConnector: -0.1,
   /** A qualifier follows the noun, which separates "milk chocolate" from "chocolate milk". */
   reordered: -0.8,
   /** A phrase with no food in it joins a dish only when that links the dish to more of its parts. */
@@ -81,6 +83,7 @@ function scoreHeadPhrase(phrase: Phrase, name: FoodName, index: FoodIndex): numb
   const isReordered =
     !name.hasConnector &&
     name.terms.some((term) => terms.indexOf(term) > terms.lastIndexOf(name.headTerm));
+  const lacksConnector = name.hasConnector && name.terms.every((term) => terms.includes(term));
   const partCount = terms.filter(
     (term) => !name.terms.includes(term) && isIncludedPart(term, name, index),
   ).length;
@@ -88,6 +91,7 @@ function scoreHeadPhrase(phrase: Phrase, name: FoodName, index: FoodIndex): numb
     partCount * SCORES.part +
     (hasAdjacentQualifier ? SCORES.adjacentQualifier : 0) +
     (hasHeadNoun ? 0 : SCORES.missedHead) +
+    (lacksConnector ? SCORES.missedConnector : 0) +
     (isReordered ? SCORES.reordered : 0)
   );
 }

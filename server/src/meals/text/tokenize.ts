@@ -91,6 +91,9 @@ function createLexicon(): Map<string, Meaning & { term?: string }> {
 }
 
 const LEXICON = createLexicon();
+const MULTIWORD_START_TERMS = new Set(
+  [...LEXICON.keys()].filter((entry) => entry.includes(' ')).map((entry) => entry.split(' ')[0]),
+);
 const FILLER_TERMS = new Set(FILLER_WORDS.map(normalizeWord));
 
 /** Returns the value of "2", "1.5", "1,5", "1,000", "3/4" or "½", and NaN for anything else. */
@@ -119,7 +122,8 @@ export function tokenize(text: string): Token[] {
   const spellings = splitText(text);
   const tokens: Token[] = [];
   for (let index = 0; index < spellings.length;) {
-    const [token, length] = readToken(spellings.slice(index, index + MAX_ENTRY_WORD_COUNT));
+    const wordCount = MULTIWORD_START_TERMS.has(spellings[index]?.term) ? MAX_ENTRY_WORD_COUNT : 1;
+    const [token, length] = readToken(spellings.slice(index, index + wordCount));
     tokens.push(token);
     index += length;
   }
@@ -127,10 +131,14 @@ export function tokenize(text: string): Token[] {
 }
 
 /** Returns the terms of a food name or word list, without its connectors and articles. */
-export function listTerms(text: string): string[] {
-  return tokenize(text)
+export function selectNameTerms(tokens: readonly Token[]): string[] {
+  return tokens
     .filter(({ kind, term }) => kind !== 'connector' && kind !== 'article' && term !== 'of')
     .map(({ term }) => term);
+}
+
+export function listTerms(text: string): string[] {
+  return selectNameTerms(tokenize(text));
 }
 
 export function isFiller(term: string): boolean {

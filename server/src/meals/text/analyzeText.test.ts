@@ -1,0 +1,180 @@
+import { MAX_MEAL_ITEM_COUNT, RANGES } from '@evenweek/domain';
+import fc from 'fast-check';
+import { beforeAll, describe, expect, it } from 'vitest';
+
+import { analyzeText } from './analyzeText';
+import { getFoodIndex } from '../foods/foodIndex';
+import { analysisSchema } from '../schemas';
+
+function listNames(text: string): string[] {
+  return analyzeText(text).items.map(({ name }) => name);
+}
+
+function listGrams(text: string): number[] {
+  return analyzeText(text).items.map(({ grams }) => grams);
+}
+
+beforeAll(() => void getFoodIndex());
+
+describe('amounts', () => {
+  it.each([
+    ['two eggs', 100],
+    ['eggs x3', 150],
+    ['half a dozen eggs', 300],
+    ['eggs', 100],
+    ['twenty five almonds', 30],
+    ['half a chicken breast', 60],
+    ['½ avocado', 75],
+    ['1 1/2 cups of rice', 237],
+    ['a cup and a half of rice', 237],
+    ['one and a half cups rice', 237],
+    ['three quarters of a cup of oats', 60],
+    ['150g skyr', 150],
+    ['skyr (150 g)', 150],
+    ['skyr, 150 grams', 150],
+    ['two 150 g pots of skyr', 300],
+    ['0,5 l milk', 500],
+    ['1,000 ml water', 1000],
+    ['6 oz salmon', 170],
+    ['an ounce of cheddar', 28],
+    ['2 tbsp peanut butter', 32],
+    ['two cheese slices', 42],
+    ['a scoop of whey', 30],
+    ['a large cookie', 45],
+    ['a cup of hot, sweet tea', 240],
+    ['a few bites of lasagne', 45],
+    ['a burrito, ate half', 110],
+    ['3 egg omelette', 180],
+    ['150 chicken', 150],
+  ])('reads "%s" as %d g', (text, expectedGrams) => {
+    expect(listGrams(text)).toEqual([expectedGrams]);
+  });
+
+  it('gives each of several foods its own trailing weight', () => {
+    expect(listGrams('chicken 150g rice 100g')).toEqual([150, 100]);
+  });
+
+  it('assumes a splash of milk in coffee', () => {
+    expect(listGrams('coffee with milk')[1]).toBe(30);
+  });
+
+  it('does not take a time of day for an amount', () => {
+    expect(listGrams('at 8 am a banana')).toEqual(listGrams('a banana'));
+  });
+
+  it('omits a food whose amount is zero', () => {
+    expect(listNames('0 eggs and toast')).toEqual(['Toast']);
+  });
+
+  it('caps an absurd amount at the largest weight that can be saved', () => {
+    expect(listGrams('99999 kg rice')).toEqual([RANGES.foodGrams.maximum]);
+  });
+});
+
+describe('foods', () => {
+  it.each([
+    ['two eggs and toast', ['Egg', 'Toast']],
+    ['mac and cheese', ['Macaroni cheese']],
+    ['a ham and cheese sandwich and an apple', ['Ham and cheese sandwich', 'Apple']],
+    ['spaghetti with meatballs', ['Spaghetti and meatballs']],
+    ['sweet and sour chicken with fried rice', ['Sweet and sour chicken', 'Fried rice']],
+    ['fish and chips', ['Fried cod', 'Fries']],
+    ['cheese and crackers', ['Cheese', 'Crackers']],
+    ['banana and bread', ['Banana', 'Bread']],
+    ['a turkey sandwich with lettuce on rye bread', ['Turkey sandwich']],
+    ['chicken rice broccoli', ['Chicken', 'Rice', 'Broccoli']],
+    ['chocolate milk', ['Chocolate milk']],
+    ['milk chocolate', ['Chocolate']],
+    ['chocolate protein shake', ['Protein shake']],
+    ['zucchini, eggplant, shrimp', ['Courgette', 'Aubergine', 'Prawns']],
+    ['greek yoghurt', ['Greek yogurt']],
+    ['For breakfast I had a sandwich', ['Sandwich']],
+    ['a crisp apple', ['Apple']],
+  ])('finds in "%s" %j', (text, expectedNames) => {
+    expect(listNames(text)).toEqual(expectedNames);
+  });
+
+  it.each([
+    ['chiken', 'Chicken'],
+    ['brocoli', 'Broccoli'],
+    ['protien shake', 'Protein shake'],
+    ['avacado', 'Avocado'],
+  ])('corrects "%s" to %s', (text, expectedName) => {
+    expect(listNames(text)).toEqual([expectedName]);
+  });
+
+  it('does not correct an English word into a food', () => {
+    expect(listNames('soap')).toEqual([]);
+  });
+
+  it('takes rice as cooked', () => {
+    expect(analyzeText('100 g rice').items[0]?.kcal).toBe(129);
+  });
+
+  it('takes rice as dry when told so', () => {
+    expect(analyzeText('100 g uncooked rice').items[0]?.kcal).toBe(360);
+  });
+
+  it('falls back to the USDA long tail', () => {
+    expect(listNames('chicken gizzards')[0]).toMatch(/gizzard.*cooked/);
+  });
+
+  it('reports unknown fibre as null', () => {
+    expect(analyzeText('tempeh').items[0]?.fibreG).toBeNull();
+  });
+});
+
+describe('exclusions', () => {
+  it('does not log what the member went without', () => {
+    expect(listNames('an omelette, no cheese or ham')).toEqual(['Omelette']);
+  });
+
+  it('subtracts the cheese from a cheeseburger with no cheese', () => {
+    const [withCheese] = analyzeText('cheeseburger').items;
+
+    const [withoutCheese] = analyzeText('cheeseburger no cheese').items;
+
+    expect(withoutCheese?.kcal).toBeCloseTo((withCheese?.kcal ?? 0) - 71, -1);
+  });
+
+  it('logs a food that follows an exclusion', () => {
+    expect(listNames('burger, no bun, and a diet coke')).toEqual(['Burger, no bun', 'Diet cola']);
+  });
+});
+
+describe('unmatched words', () => {
+  it('returns an unknown food as it was typed', () => {
+    expect(analyzeText('toast with Zorblax').unmatchedPhrases).toEqual(['Zorblax']);
+  });
+
+  it('returns an unknown word beside a known food', () => {
+    expect(analyzeText('zorblax chicken').unmatchedPhrases).toEqual(['zorblax']);
+  });
+
+  it('does not report the words of an ordinary sentence', () => {
+    expect(analyzeText('For lunch I had a lovely apple').unmatchedPhrases).toEqual([]);
+  });
+
+  it('finds no food in text that names none', () => {
+    expect(analyzeText('I went for a long walk').items).toEqual([]);
+  });
+
+  it('reports the foods beyond the limit of a meal', () => {
+    const analysis = analyzeText(`${'1 egg, '.repeat(MAX_MEAL_ITEM_COUNT)} 1 apple`);
+
+    expect(analysis.unmatchedPhrases).toEqual(['Apple']);
+  });
+});
+
+it('returns a valid analysis for any text', () => {
+  const vocabulary =
+    'a half 2 0 1/3 1e9 9999999999999999999999 g cup of and with no or , . egg cheese burger bun large constructor __proto__';
+  const word = fc.oneof(fc.constantFrom(...vocabulary.split(' ')), fc.string({ unit: 'grapheme' }));
+
+  fc.assert(
+    fc.property(fc.array(word, { maxLength: 20 }), (words) => {
+      analysisSchema.parse(analyzeText(words.join(' ')));
+    }),
+    { seed: 6, numRuns: 500 },
+  );
+});
