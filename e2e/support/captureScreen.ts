@@ -17,15 +17,18 @@ async function checkAccessibility(page: Page, label: string): Promise<void> {
 /**
  * Saves the current screen as `<name>.<scheme>.png` in SCREENSHOT_DIRECTORY, in light and dark, and
  * checks both with axe. `height` lengthens the viewport, to show a screen that scrolls.
+ * Unless `isLoading` is set, it waits until no skeleton is shown.
  */
 export async function captureScreen(
   page: Page,
   name: string,
-  { height }: { height?: number } = {},
+  { height, isLoading }: { height?: number; isLoading?: boolean } = {},
 ): Promise<void> {
   const viewport = page.viewportSize();
   if (viewport && height) await page.setViewportSize({ width: viewport.width, height });
   await page.waitForTimeout(SETTLE_DELAY_MS);
+  if (!isLoading)
+    await expect(page.getByTestId('skeleton').filter({ visible: true })).toHaveCount(0);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(THEME_DELAY_MS);

@@ -14,7 +14,7 @@ const routes = require.context('./app', true, /\.tsx?$/);
 export function registerApp(services: Services): void {
   void preventAutoHideAsync();
   // The system can start the app in the background for these, with no screen.
-  registerReminders(services);
+  registerReminders(services).catch(console.error);
   registerSurfaces(services);
   registerRootComponent(function Root(): ReactNode {
     return (

@@ -11,6 +11,7 @@ import { createDependencies } from './dependencies';
 import { parseEnvironment } from './environment';
 import { redactError } from './http/errors';
 import { createSmtpMailer } from './mail/mailer';
+import { deleteUnusedPhotos } from './meals/photos/photoStore';
 
 const SHUTDOWN_TIMEOUT_MS = 15_000;
 
@@ -44,8 +45,8 @@ async function startServer(): Promise<void> {
     trustProxy: settings.TRUSTED_PROXIES ?? false,
   });
   const cleanupTimer = setInterval(() => {
-    deleteExpiredRows(dependencies).catch((error: unknown) =>
-      app.log.error(redactError(error), 'Deleting expired rows failed'),
+    Promise.all([deleteExpiredRows(dependencies), deleteUnusedPhotos(dependencies)]).catch(
+      (error: unknown) => app.log.error(redactError(error), 'Deleting expired rows failed'),
     );
   }, HOUR_MS);
 

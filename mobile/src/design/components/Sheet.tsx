@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useId, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -112,6 +112,9 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactNo
   }
   if (!isOpen && content?.isOpen) setContent({ ...content, isOpen });
 
+  // All open sheets are siblings in the portal host.
+  const sheetId = useId();
+
   useModalAccessibility(isOpen);
   useBackButton(isOpen, onClose);
   const isClosing = !isOpen && content !== null;
@@ -126,7 +129,7 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactNo
   return (
     <Portal>
       <SheetPanel
-        key={content.openingCount}
+        key={`${sheetId}-${content.openingCount}`}
         isOpen={isOpen}
         onClose={onClose}
         title={content.title}

@@ -50,7 +50,13 @@ export function LoadingState({ message }: { message: string }): ReactNode {
 /** Holds the space of a card whose data is loading. */
 export function Skeleton({ height }: { height: number }): ReactNode {
   const { colors } = useTheme();
-  return <View aria-hidden style={[styles.skeleton, { height, backgroundColor: colors.border }]} />;
+  return (
+    <View
+      aria-hidden
+      testID="skeleton"
+      style={[styles.skeleton, { height, backgroundColor: colors.border }]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

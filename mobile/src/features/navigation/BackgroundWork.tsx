@@ -1,3 +1,4 @@
+import { useMealPhotoUploads } from '@/features/meals/photos/useMealPhotoUploads';
 import { usePurchaseUpdates } from '@/features/paywall/usePurchaseUpdates';
 import { usePlanMaintenance } from '@/features/plan/usePlanMaintenance';
 import { useProfileTimeZone } from '@/features/profile/useProfileTimeZone';
@@ -8,6 +9,7 @@ import { useSurfaceSync } from '@/features/surfaces/useSurfaceSync';
 export function BackgroundWork(): null {
   useProfileTimeZone();
   usePurchaseUpdates();
+  useMealPhotoUploads();
   usePlanMaintenance();
   useReminderReconciliation();
   useSurfaceSync();

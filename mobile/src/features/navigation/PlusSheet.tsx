@@ -6,6 +6,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import Syringe from 'lucide-react-native/icons/syringe';
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import {
   createThemedStyles,
@@ -22,6 +23,9 @@ import { useProfile } from '@/features/profile/queries';
 import { MeasurementSheet } from '@/features/progress/MeasurementSheet';
 import { WaterSheet } from '@/features/water/WaterSheet';
 
+/** Fits the longest label on one line. */
+const MIN_TILE_WIDTH = 100;
+
 /** The plus menu, or one of the sheets that it leads to. */
 export type PlusSheetName = 'menu' | 'water' | 'measurement';
 
@@ -33,9 +37,14 @@ interface ActionTileProps {
 }
 
 function ActionTile({ label, icon, tone, onPress }: ActionTileProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const styles = useStyles();
   return (
-    <Touchable accessibilityLabel={label} onPress={onPress} style={styles.tile}>
+    <Touchable
+      accessibilityLabel={label}
+      onPress={onPress}
+      style={[styles.tile, { minWidth: MIN_TILE_WIDTH * fontScale }]}
+    >
       <IconTile icon={icon} tone={tone} size={52} />
       <Text variant="captionStrong" isCentered>
         {label}
@@ -108,7 +117,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   grid: { alignItems: 'stretch' },
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
+    flexBasis: '30%',
     alignItems: 'center',
     gap: SPACING.sm,
     paddingVertical: SPACING.lg,

@@ -30,7 +30,7 @@ export function PersonFields({
         label="Year of birth"
         isInteger
         maxLength={4}
-        autoComplete="birthdate-year"
+
         value={values.birthYear}
         error={errors.birthYear}
         onChangeText={(birthYear) => setValues({ birthYear })}
