@@ -1,7 +1,7 @@
 import { createFoodFilter } from '../food';
 import { sumBy } from '../quantities';
 import { addDaysToDate, type LocalDate } from '../time';
-import { getMealComposition, type Aisle, type Course, type MealTemplate } from './catalogue';
+import { getMealComposition, type Course, type MealTemplate } from './catalogue';
 import { hashText } from './hashText';
 import { SLOT_COURSES, type MealSlot } from './mealSlots';
 import { PLAN_DAY_COUNT, type CalendarDay } from './planCalendar';
@@ -24,15 +24,15 @@ const PORTION_COSTS = {
   /** Beyond EXCESS_TOLERANCE. A day of pulses would otherwise reach three times the target. */
   fibreExcess: 0.7,
   /** For each serving away from the recipe as written. */
-  scaling: 0.15,
+  scaling: 0.3,
 };
 
 const EXCESS_TOLERANCE = 0.3;
 
 /** Costs of a recipe. The last two are so high that they apply only when nothing else is left. */
 const RECIPE_COSTS = {
-  preferredCuisine: -0.55,
-  newIngredient: 0.17,
+  preferredCuisine: -0.7,
+  newIngredient: 0.26,
   jitter: 0.4,
   eatenLastWeek: 0.25,
   sameMainIngredient: 0.3,
@@ -41,9 +41,6 @@ const RECIPE_COSTS = {
   plannedOnSameDay: 1000,
 };
 const REPEAT_COSTS: Record<Course, number> = { breakfast: 0.45, main: 0.8, snack: 0.4, top_up: 0 };
-
-/** Aisles whose ingredients keep, so that reusing them saves no waste. */
-const LONG_LIFE_AISLES: readonly Aisle[] = ['cupboard', 'frozen'];
 
 export interface DraftDay {
   day: CalendarDay;
@@ -151,9 +148,10 @@ function collectUsage(week: readonly DraftDay[], date: LocalDate, slot: MealSlot
   return usage;
 }
 
+/** Leaves out oils, spices and sauces, which keep and are rarely bought. */
 function countNewIngredients(meal: MealTemplate, ingredientIds: ReadonlySet<string>): number {
   return sumBy(meal.ingredients, ({ id, aisle }) =>
-    Number(!ingredientIds.has(id) && !LONG_LIFE_AISLES.includes(aisle)),
+    Number(!ingredientIds.has(id) && aisle !== 'cupboard'),
   );
 }
 

@@ -11,6 +11,9 @@ export const MAX_TOP_UP_KCAL = 250;
 export const SUFFICIENT_PROTEIN_FRACTION = 0.9;
 const TOP_UP_THRESHOLD_KCAL = 1200;
 const MIN_TOP_UP_KCAL = 120;
+/** A smaller share weighs a miss more heavily, so a top-up closes the protein gap first. */
+const TOP_UP_ENERGY_SHARE = 0.4;
+const TOP_UP_PROTEIN_SHARE = 0.25;
 const LUTEAL_ENERGY_FACTOR = 1.05;
 const LUTEAL_FIBRE_FACTOR = 1.5;
 
@@ -46,9 +49,9 @@ export function isTopUpNeeded(
   entries: readonly PlanEntry[],
 ): boolean {
   const { kcal, proteinG } = sumMainEntries(entries);
-  const isShortOfProtein = proteinG < targets.proteinG * SUFFICIENT_PROTEIN_FRACTION;
-  // Every top-up is rich in protein.
-  if (hasProteinLimit) return false;
+  const isShortOfProtein =
+    !hasProteinLimit && proteinG < targets.proteinG * SUFFICIENT_PROTEIN_FRACTION;
+
   return isShortOfProtein || (day.tag === 'gentle' && kcal < TOP_UP_THRESHOLD_KCAL);
 }
 
@@ -59,8 +62,11 @@ function getTopUpGoal(targets: NutrientTotals, totals: NutrientTotals): SlotGoal
     proteinG: Math.max(0, targets.proteinG - totals.proteinG),
     fibreG: 0,
     maxKcal: MAX_TOP_UP_KCAL,
-    // Energy has the day's scale, so that closing the protein gap comes first.
-    scale: { ...targets, proteinG: targets.proteinG / 4 },
+    scale: {
+      kcal: targets.kcal * TOP_UP_ENERGY_SHARE,
+      proteinG: targets.proteinG * TOP_UP_PROTEIN_SHARE,
+      fibreG: targets.fibreG,
+    },
   };
 }
 

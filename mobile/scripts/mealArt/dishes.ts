@@ -125,6 +125,7 @@ export const DRAWN_DISHES: Readonly<Record<string, string>> = {
       drawMeatball(61, 77) +
       drawLeaves(63, 58),
   ),
+  'plate-bites': drawPlate(drawMeatball(64, 52) + drawMeatball(47, 74) + drawMeatball(81, 74)),
   'plate-omelette': drawPlate(
     drawPieces(64, 82, 34, 5, 11, 7, ['#4C9A3F', '#72BB53', '#E2553A']) +
       drawPath('M19 76c2-46 86-50 90-4q-44 14-90 4z', '#EDB43C') +

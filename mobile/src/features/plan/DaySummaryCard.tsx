@@ -34,7 +34,7 @@ export function DaySummaryCard({ day }: { day: DayPlan }): ReactNode {
         )}
       </Column>
       {day.entries.length > 0 && (
-        <Row isWrapping gap="xxs" style={styles.figures}>
+        <Row isWrapping gap="lg" style={styles.figures}>
           {figures.map(({ value, label }) => (
             <Text key={label} variant="caption" color="textMuted" style={styles.figure}>
               <Text variant="heading">{value}</Text> {label}
@@ -48,6 +48,6 @@ export function DaySummaryCard({ day }: { day: DayPlan }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.lg, borderRadius: RADIUS.lg },
-  figures: { columnGap: SPACING.lg },
+  figures: { rowGap: SPACING.xxs },
   figure: { lineHeight: 27 },
 });

@@ -1,4 +1,4 @@
-import { formatRelativeDate, type DayPlan, type PlanEntry } from '@evenweek/domain';
+import { formatLocalDate, type DayPlan, type PlanEntry } from '@evenweek/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
@@ -9,6 +9,7 @@ import { useState, type ReactNode } from 'react';
 import {
   Badge,
   Button,
+  Column,
   EmptyState,
   navigateBack,
   Notice,
@@ -100,19 +101,20 @@ function MealDetail({
       footer={isToday && <LogControls plan={plan} entry={entry} />}
     >
       <MealArt meal={meal} isHero />
-      <Text role="heading" variant="heading">
-        {meal.title}
-      </Text>
+      <Column gap="xxs">
+        <Text variant="caption" color="textMuted">
+          {isToday ? 'Today' : formatLocalDate(day.date, 'EEEE d MMMM')}
+        </Text>
+        <Text role="heading" variant="heading">
+          {meal.title}
+        </Text>
+      </Column>
       {meal.steps.length === 0 ? (
         <Notice message="This recipe is no longer in the collection. What you logged is unchanged." />
       ) : (
         <>
-          <Row isWrapping>
-            <Badge
-              label={`${tag.label} · ${formatRelativeDate(day.date, today)}`}
-              icon={tag.icon}
-              tone={tag.tone}
-            />
+          <Row isWrapping gap="xs">
+            <Badge label={tag.label} icon={tag.icon} tone={tag.tone} />
             <Badge label={`${meal.minutes} min`} icon={Clock} />
             {cuisine && <Badge label={cuisine} />}
           </Row>

@@ -38,7 +38,7 @@ function PlanActions({ plan }: { plan: Plan }): ReactNode {
       <ListRow
         icon={Shuffle}
         title="Regenerate plan"
-        subtitle="Keeps your swaps and what you’ve eaten"
+        subtitle="Keeps swaps and eaten meals"
         onPress={regeneratePlan}
       />
       <ListRow

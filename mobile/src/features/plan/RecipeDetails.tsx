@@ -34,9 +34,7 @@ export function NutrientCard({ entry }: { entry: PlanEntry }): ReactNode {
     <Card style={styles.figures}>
       {figures.map(({ label, value }) => (
         <Column key={label} accessible style={styles.figure}>
-          <Text variant="heading" isTabular>
-            {value}
-          </Text>
+          <Text variant="heading">{value}</Text>
           <Text variant="caption" color="textMuted">
             {label}
           </Text>
@@ -110,7 +108,7 @@ export function AllergenCard({ meal }: { meal: MealTemplate }): ReactNode {
           </Row>
         )}
         <Text variant="caption" color="textMuted">
-          Brands differ, so always check the labels on what you buy.
+          Brands differ, so always check the label.
         </Text>
       </Card>
     </>

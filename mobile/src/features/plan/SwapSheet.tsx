@@ -44,7 +44,8 @@ function SwapOptions({ plan, day, entry, onClose }: SwapProps): ReactNode {
   return (
     <>
       <Text color="textMuted">
-        Instead of {entry.meal.title}, these also suit a {TAG_CONTENT[day.tag].label.toLowerCase()}.
+        Replace “{entry.meal.title}” with another meal for a{' '}
+        {TAG_CONTENT[day.tag].label.toLowerCase()}.
       </Text>
       {options.slice(pageIndex * PAGE_SIZE, (pageIndex + 1) * PAGE_SIZE).map((option) => (
         <MealSummary

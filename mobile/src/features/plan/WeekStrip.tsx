@@ -42,7 +42,7 @@ export function WeekStrip({ week, selectedDate, onSelect }: WeekStripProps): Rea
               <Text variant="label" color={textColor} maxFontSizeMultiplier={1.3}>
                 {formatLocalDate(date, 'EEE')}
               </Text>
-              <Text variant="cardTitle" color={textColor} maxFontSizeMultiplier={1.3} isTabular>
+              <Text variant="cardTitle" color={textColor} maxFontSizeMultiplier={1.3}>
                 {formatLocalDate(date, 'd')}
               </Text>
               <Icon

@@ -57,7 +57,7 @@ export const SLOT_LABELS: Record<MealSlot, string> = {
 export function formatDayTitle({ tag, daysSinceShot }: DayPlan): string {
   const { label } = TAG_CONTENT[tag];
   if (daysSinceShot === null) return label;
-  return `${label} · ${daysSinceShot === 0 ? 'shot day' : `day ${daysSinceShot}`}`;
+  return `${label} · ${daysSinceShot === 0 ? 'shot day' : `day ${daysSinceShot} since shot`}`;
 }
 
 export function describeDay({ tag, isDailyMedicine }: DayPlan): string {

@@ -390,7 +390,7 @@
   course: snack
   tags: [standard, full]
   minutes: 10
-  art: falafel
+  art: plate-bites
   ingredients:
     cocoa: 2 tsp
     dates: 25 g

@@ -233,7 +233,7 @@
     turmeric: 0.5 tsp
     chilli: 0.5
   steps:
-    - Put the rice on to boil.
+    - Boil the rice while you top and halve the beans.
     - Simmer the coconut milk with an equal amount of water, the ginger, chilli, turmeric, chopped tomato and beans for 7 minutes.
     - Slip in the prawns and cook for 3 minutes, until pink.
 
@@ -333,7 +333,7 @@
     turmeric: 0.25 tsp
     water: 150 ml
   steps:
-    - Put the rice on to boil.
+    - Boil the rice for 2 minutes longer than the packet says, so that it is very soft.
     - Simmer the diced squash with the ginger and turmeric in the water for 14 minutes, until it starts to fall apart.
     - Stir in the coconut milk, season and spoon over the rice.
 

@@ -119,3 +119,33 @@
   steps:
     - Stir the honey through the yogurt.
     - Leave it in the fridge and take a few spoonfuls whenever you pass.
+
+- id: mango-and-coconut-cooler
+  title: Mango and coconut cooler
+  cuisine: thai
+  course: top_up
+  tags: [gentle, standard, full]
+  minutes: 3
+  art: glass-gold
+  ingredients:
+    mango: 200 g
+    coconut-milk: 2 tbsp
+    water: 200 ml
+  steps:
+    - Blend the frozen mango with the coconut milk and water until thin and smooth.
+    - Pour it into a bottle and keep it cold, to sip between meals.
+
+- id: banana-on-rice-cakes
+  title: Banana on rice cakes
+  cuisine: british
+  course: top_up
+  tags: [gentle, standard, full]
+  minutes: 2
+  art: banana
+  ingredients:
+    rice-cakes: 2
+    banana: 1
+    maple-syrup: 1 tsp
+  steps:
+    - Mash the banana with the syrup.
+    - Spread it on one rice cake at a time, so that they stay crisp while you nibble.

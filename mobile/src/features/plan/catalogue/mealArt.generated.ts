@@ -65,6 +65,7 @@ export const MEAL_ART: Readonly<Record<string, number>> = {
   'peanuts': require('../../../../assets/meal-art/peanuts.webp'),
   'pear': require('../../../../assets/meal-art/pear.webp'),
   'pie': require('../../../../assets/meal-art/pie.webp'),
+  'plate-bites': require('../../../../assets/meal-art/plate-bites.webp'),
   'plate-chicken': require('../../../../assets/meal-art/plate-chicken.webp'),
   'plate-eggs': require('../../../../assets/meal-art/plate-eggs.webp'),
   'plate-fish': require('../../../../assets/meal-art/plate-fish.webp'),
