@@ -1,4 +1,4 @@
-import type { EvidenceSource, ReplyAction, ReplyType } from '../records';
+import type { ChatMessage, EvidenceSource, ReplyAction, ReplyType } from '../records';
 
 export interface CoachReply {
   /** Plain text; a blank line separates paragraphs. */
@@ -33,4 +33,40 @@ export function fillTemplate(
 /** Joins `items` as "a, b and c". Hermes has no Intl.ListFormat. */
 export function joinAsProse(items: readonly string[], conjunction: 'and' | 'or'): string {
   return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(` ${conjunction} `);
+}
+
+type MessageFields = Pick<ChatMessage, 'id' | 'channel' | 'createdAtMs'>;
+
+export function createMemberMessage(fields: MessageFields, text: string): ChatMessage {
+  return {
+    ...fields,
+    role: 'user',
+    text,
+    replyType: null,
+    topicId: null,
+    sources: [],
+    isInterrupted: false,
+    actions: null,
+  };
+}
+
+export function createCoachMessage(
+  fields: MessageFields,
+  { text, replyType, topicId, sources, actions }: CoachReply,
+): ChatMessage {
+  return {
+    ...fields,
+    role: 'coach',
+    text,
+    replyType,
+    topicId,
+    sources,
+    isInterrupted: false,
+    actions,
+  };
+}
+
+/** Returns a time after the thread's last message, so that a wrong clock cannot reorder the thread. */
+export function getNextMessageTimeMs(messages: readonly ChatMessage[], nowMs: number): number {
+  return Math.max(nowMs, (messages.at(-1)?.createdAtMs ?? 0) + 1);
 }

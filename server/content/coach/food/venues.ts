@@ -1,0 +1,141 @@
+import type { RestaurantKind } from './restaurantKind';
+
+// prettier-ignore
+export const VENUE_KINDS: readonly RestaurantKind[] = [
+  {
+    id: 'burger',
+    introduction: 'At a burger or fast food place',
+    cues: 'burger, fast food, drive through, mcdonalds, maccies, maccas, mcds, wendys, five guys, shake shack, whataburger, culvers, in and out, arbys',
+    tip: 'A single burger without fries is usually plenty. Skip the shake and the fizzy drink.',
+    dishes: [
+      ['A single hamburger with a side salad', { beef: 70, bread: 55, lettuce: 0, tomato: 0, onion: 0, mustard: 0, sesame: 0 }],
+      ['A grilled chicken burger or wrap, without mayonnaise', { chicken: 90, bread: 55, lettuce: 0, tomato: 0, sesame: 0 }],
+      ['Two patties without the bun', { beef: 110, lettuce: 0 }],
+      ['An egg and cheese muffin', { egg: 50, cheese: 20, bread: 55, butter: 0 }],
+      ['A bean burger, without cheese or mayonnaise', { bean: 110, bread: 55, lettuce: 0, onion: 0, sesame: 0 }],
+      ['A veggie patty with salad, without the bun', { 'pea protein': 18, lettuce: 0, tomato: 0, onion: 0, bread: 0 }],
+    ],
+  },
+  {
+    id: 'chicken-shop',
+    introduction: 'At a chicken restaurant',
+    cues: 'chicken shop|place, fried chicken, wings, kfc, nandos, chick fil a, chickfila, popeyes, wingstop, canes, zaxbys, peri peri',
+    tip: 'Grilled sits far better than fried. If it is all fried, leave some of the coating.',
+    dishes: [
+      ['Grilled chicken breast with corn', { chicken: 130, corn: 50, lemon: 0, garlic: 0 }],
+      ['Grilled chicken salad', { chicken: 100, lettuce: 0, tomato: 0, cucumber: 0 }],
+      ['Grilled chicken wrap', { chicken: 90, bread: 60, lettuce: 0, mayonnaise: 0 }],
+      ['Halloumi with peas', { halloumi: 70, pea: 100, mint: 0 }],
+      ['Beans with corn on the cob', { bean: 140, corn: 70, tomato: 0 }],
+    ],
+  },
+  {
+    id: 'sandwich',
+    introduction: 'At a sandwich shop',
+    cues: 'sandwich shop|place, deli, subway, jersey mikes, jimmy johns, panera, pret, greggs, bakery, meal deal, gas|petrol|service station',
+    tip: 'Choose the small size with extra filling, or have it as a salad.',
+    dishes: [
+      ['A small turkey and salad sandwich', { turkey: 70, bread: 70, lettuce: 0, tomato: 0, sesame: 0 }],
+      ['Chicken salad bowl', { chicken: 100, lettuce: 0, cucumber: 0, tomato: 0 }],
+      ['Tuna and cucumber sandwich', { tuna: 70, bread: 70, mayonnaise: 0, cucumber: 0 }],
+      ['Boiled eggs with spinach', { egg: 110, spinach: 0 }],
+      ['Hummus and chickpea wrap', { hummus: 60, chickpea: 70, bread: 60, spinach: 0 }],
+      ['Lentil soup', { lentil: 160, carrot: 0, onion: 0, stock: 0 }],
+    ],
+  },
+  {
+    id: 'coffee-shop',
+    introduction: 'At a coffee shop',
+    cues: 'cafe, coffee shop, starbucks, costa, dunkin, tim hortons, nero',
+    tip: 'A milky drink counts towards protein. Syrups and pastries are the likeliest to make you queasy.',
+    dishes: [
+      ['Egg bites with a small latte', { egg: 90, 'cottage cheese': 30, milk: 200 }],
+      ['Greek yogurt with berries', { yogurt: 170, berry: 0 }],
+      ['Turkey and egg muffin', { turkey: 30, egg: 50, bread: 55, cheese: 15 }],
+      ['Porridge with a soya latte', { oat: 45, 'soya milk': 350 }],
+      ['Chicken salad box', { chicken: 80, lettuce: 0, tomato: 0 }],
+    ],
+  },
+  {
+    id: 'brunch',
+    introduction: 'At a diner or brunch place',
+    cues: 'diner, brunch, breakfast place|out, ihop, dennys, waffle house, cracker barrel, fry up',
+    tip: 'Order from the sides to get a small plate. Poached beats fried.',
+    dishes: [
+      ['Poached eggs on toast', { egg: 110, bread: 40 }],
+      ['Smoked salmon with scrambled eggs', { salmon: 60, egg: 100, butter: 0 }],
+      ['Greek yogurt with fruit', { yogurt: 200, berry: 0, banana: 0 }],
+      ['Beans and mushrooms on dry toast', { bean: 140, bread: 40, mushroom: 0, tomato: 0 }],
+      ['Grilled ham with tomatoes', { ham: 110, tomato: 0 }],
+      ['Scrambled tofu with spinach', { tofu: 160, spinach: 0 }],
+    ],
+  },
+  {
+    id: 'pub',
+    introduction: 'At a pub',
+    cues: 'pub, carvery, roast, british, wetherspoons, spoons, gastropub',
+    tip: 'Ask for a small or lighter plate, with the gravy on the side.',
+    dishes: [
+      ['Roast chicken with vegetables', { chicken: 120, carrot: 0, pea: 50, potato: 60 }],
+      ['Grilled salmon with new potatoes', { salmon: 120, potato: 100, broccoli: 0 }],
+      ['Ham and a poached egg', { ham: 100, egg: 50 }],
+      ['Jacket potato with beans, without butter', { bean: 140, potato: 150, tomato: 0 }],
+      ['Bean chilli with rice', { bean: 180, rice: 60, tomato: 0, onion: 0, chilli: 0 }],
+    ],
+  },
+  {
+    id: 'steakhouse',
+    introduction: 'At a steakhouse or barbecue place',
+    cues: 'steakhouse, steak house|place, grill, smokehouse, bbq|barbecue place|joint|restaurant, outback, longhorn, roadhouse, american, applebees, chilis',
+    tip: 'Lean cuts sit better than ribs. Take half home for tomorrow.',
+    dishes: [
+      ['A small sirloin with broccoli', { beef: 140, broccoli: 0 }],
+      ['Grilled chicken with a baked potato', { chicken: 120, potato: 120 }],
+      ['Grilled salmon with greens', { salmon: 130, spinach: 0 }],
+      ['Grilled prawn skewers', { prawn: 120, garlic: 0, butter: 0 }],
+      ['Baked potato with meat-free beans', { bean: 150, potato: 150, tomato: 0 }],
+      ['Salad with eggs and cheese', { egg: 100, cheese: 30, lettuce: 0, tomato: 0 }],
+    ],
+  },
+  {
+    id: 'seafood',
+    introduction: 'At a seafood restaurant or chip shop',
+    cues: 'seafood, fish and chips, chippy, chip shop, red lobster, fish place|restaurant',
+    tip: 'Ask for grilled. If it only comes battered, eat the fish and leave most of the batter.',
+    dishes: [
+      ['Grilled white fish with peas', { cod: 150, pea: 60, lemon: 0 }],
+      ['Prawn cocktail, sauce on the side', { prawn: 110, lettuce: 0, lemon: 0 }],
+      ['Steamed mussels', { mussel: 110, garlic: 0, vinegar: 0, butter: 0 }],
+      ['Grilled chicken with salad', { chicken: 120, lettuce: 0, tomato: 0 }],
+      ['Mushy peas and beans', { pea: 140, bean: 100, tomato: 0 }],
+    ],
+  },
+  {
+    id: 'salad-bar',
+    introduction: 'At a salad or poke bar',
+    cues: 'salad bar|place, poke, sweetgreen, canteen, cafeteria, buffet',
+    tip: 'Ask for extra protein and less base, with the dressing on the side.',
+    dishes: [
+      ['Chicken and quinoa bowl', { chicken: 110, quinoa: 80, spinach: 0, cucumber: 0 }],
+      ['Salmon poke with edamame', { salmon: 100, edamame: 50, rice: 80, 'soy sauce': 0, sesame: 0 }],
+      ['Tofu and edamame bowl', { tofu: 120, edamame: 60, rice: 60, cabbage: 0 }],
+      ['Egg and lentil salad', { egg: 100, lentil: 100, spinach: 0 }],
+      ['Chickpea and quinoa salad', { chickpea: 140, quinoa: 90, cucumber: 0, tomato: 0 }],
+    ],
+  },
+];
+
+export const ANY_RESTAURANT: RestaurantKind = {
+  id: 'any',
+  introduction: 'At most restaurants',
+  cues: '',
+  tip: 'A starter with a side is often the right size. Tell me the cuisine or the chain and I can be more exact.',
+  dishes: [
+    ['Grilled chicken with vegetables', { chicken: 120, broccoli: 0, carrot: 0 }],
+    ['Grilled fish with potatoes', { cod: 140, potato: 100, lemon: 0 }],
+    ['A small steak with salad', { beef: 120, lettuce: 0 }],
+    ['An omelette with salad', { egg: 150, butter: 0, lettuce: 0 }],
+    ['Tofu with vegetables and rice', { tofu: 160, rice: 80, broccoli: 0, 'soy sauce': 0 }],
+    ['A lentil or bean dish', { lentil: 190, tomato: 0, onion: 0 }],
+  ],
+};

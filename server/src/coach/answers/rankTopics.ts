@@ -1,0 +1,97 @@
+import type { ParsedMessage } from '@evenweek/domain';
+import MiniSearch from 'minisearch';
+
+import { TOPIC_CUES } from '../../../content/coach/cues';
+import { COACH_TOPICS } from '../../../content/coach/topics';
+import type { CoachTopic, TopicCues } from '../../../content/coach/types';
+
+const RANK_SCORES: Record<TopicCues['rank'], number> = {
+  request: 14,
+  subject: 10,
+  general: 7,
+  fallback: 2,
+};
+const SCORE_PER_SLOT = 1.5;
+const MAX_COUNTED_SLOT_COUNT = 4;
+const SCORE_PER_EXTRA_MATCH = 0.5;
+const MAX_COUNTED_EXTRA_MATCH_COUNT = 3;
+/** "I went to the gym. Why am I dizzy?" is about the sentence that asks. */
+const QUESTION_SCORE = 2;
+
+export interface RankedTopic {
+  topic: CoachTopic;
+  score: number;
+}
+
+export function findTopic(topicId: string | null): CoachTopic | undefined {
+  return COACH_TOPICS.find((topic) => topic.id === topicId);
+}
+
+function scoreTopic(
+  message: ParsedMessage,
+  questions: readonly ParsedMessage[],
+  { rank, cues, hints }: TopicCues,
+): number {
+  const matches = message.findMatches(cues);
+  if (matches.length === 0) return 0;
+  const slotCount = Math.max(...matches.map((match) => match.slotCount));
+  const extraMatchCount = matches.length - 1 + (hints ? message.findMatches(hints).length : 0);
+  return (
+    RANK_SCORES[rank] +
+    SCORE_PER_SLOT * Math.min(slotCount, MAX_COUNTED_SLOT_COUNT) +
+    SCORE_PER_EXTRA_MATCH * Math.min(extraMatchCount, MAX_COUNTED_EXTRA_MATCH_COUNT) +
+    (questions.some((question) => question.matches(cues)) ? QUESTION_SCORE : 0)
+  );
+}
+
+export function listQuestions(message: ParsedMessage): ParsedMessage[] {
+  return message.splitIntoSentences().filter((sentence) => sentence.matches('@question'));
+}
+
+/** Returns the topics that have a cue in `message`, best first. */
+export function rankTopics(message: ParsedMessage): RankedTopic[] {
+  const questions = listQuestions(message);
+  return Object.entries(TOPIC_CUES)
+    .flatMap(([topicId, cues]) => {
+      const score = scoreTopic(message, questions, cues);
+      const topic = score > 0 && findTopic(topicId);
+      return topic ? [{ topic, score }] : [];
+    })
+    .sort((first, second) => second.score - first.score);
+}
+
+const MINIMUM_SEARCH_TERM_LENGTH = 4;
+let searchIndex: MiniSearch | undefined;
+
+function createSearchIndex(): MiniSearch {
+  const index = new MiniSearch({
+    fields: ['question', 'hints', 'text'],
+    processTerm: (term) => term.length >= MINIMUM_SEARCH_TERM_LENGTH && term.toLowerCase(),
+    searchOptions: { boost: { question: 2, hints: 3 } },
+  });
+  index.addAll(
+    COACH_TOPICS.filter(({ id }) => TOPIC_CUES[id]?.rank !== 'fallback').map(
+      ({ id, question, answer, more }) => ({
+        id,
+        question,
+        hints: TOPIC_CUES[id]?.hints ?? '',
+        text: JSON.stringify([answer, more]),
+      }),
+    ),
+  );
+  return index;
+}
+
+const DEFAULT_SUGGESTION_IDS = ['about-nora', 'meal-ideas', 'side-effects-overview'];
+
+/** Returns the topics whose text is closest to a message that selected none. They are only ever suggested. */
+export function findNearestTopics(message: ParsedMessage): CoachTopic[] {
+  searchIndex ??= createSearchIndex();
+  const contentWords = message
+    .removeMatches('@question, @determiner, @hedge, about, with, know, tell')
+    .tokens.map((token) => token.word);
+  const resultIds = searchIndex.search(contentWords.join(' ')).map((result) => String(result.id));
+  return [...new Set([...resultIds, ...DEFAULT_SUGGESTION_IDS])]
+    .slice(0, DEFAULT_SUGGESTION_IDS.length)
+    .flatMap((topicId) => findTopic(topicId) ?? []);
+}
