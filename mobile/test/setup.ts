@@ -12,3 +12,8 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('@gorhom/bottom-sheet/mock'),
   useBottomSheetInternal: () => null,
 }));
+// expo-router's testing library installs this mock, which has no useReducedMotion.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
