@@ -29,7 +29,7 @@ export function normalizeFoodName(name: string): string {
     .normalize('NFD')
     .toLowerCase()
     .replace(/[\u0300-\u036f'’]/g, '')
-    .split(/[^\p{L}\p{N}]+/u)
+    .split(/[^a-z0-9]+/)
     .filter(Boolean)
     .map(toSingular)
     .join(' ');

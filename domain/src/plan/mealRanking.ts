@@ -33,8 +33,8 @@ const EXCESS_TOLERANCE = 0.3;
 const RECIPE_COSTS = {
   preferredCuisine: -0.7,
   newIngredient: 0.26,
-  jitter: 0.4,
-  eatenLastWeek: 0.25,
+  jitter: 0.55,
+  eatenLastWeek: 0.7,
   sameMainIngredient: 0.3,
   plannedOnAdjacentDay: 0.4,
   overWeeklyLimit: 100,
