@@ -6,8 +6,10 @@ import {
   buildSymptomLog,
 } from '@evenweek/domain/test';
 
+import { dragAcross } from './support/dragAcross';
 import { expect, test } from './support/fixtures';
 
+const NOW = '2027-01-11T12:00Z';
 const DECEMBER_RECORDS = [
   createSave(
     'doseLog',
@@ -26,7 +28,7 @@ test('check 11: the report of a month holds its doses, weights, protein per day 
   context,
   openApp,
 }) => {
-  await openApp({ path: '/report', records: DECEMBER_RECORDS, now: '2027-01-11T12:00Z' });
+  await openApp({ path: '/report', records: DECEMBER_RECORDS, now: NOW });
   await page.getByRole('button', { name: 'Previous month' }).click();
   await context.setOffline(true);
 
@@ -44,4 +46,30 @@ test('check 11: the report of a month holds its doses, weights, protein per day 
   await expect(report.getByRole('row', { name: 'Nausea 2 1 1 1 – – 2 – – – – –' })).toBeVisible();
   const pdf = await report.pdf({ preferCSSPageSize: true });
   expect(pdf.toString('latin1').match(/\/Type \/Page\b/g), 'PDF pages').toHaveLength(1);
+});
+
+test('one drag reads the dose, weight and waist of a date', async ({ page, openApp }) => {
+  const waist = buildMeasurement({ localDate: '2026-12-07', type: 'waist_cm', value: 104 });
+  await openApp({
+    path: '/progress',
+    records: [...DECEMBER_RECORDS, createSave('measurement', waist)],
+    now: NOW,
+  });
+  const chart = page.getByRole('img', { name: /^Progress chart/ });
+
+  await dragAcross(page, chart, 0.5, 0.02);
+
+  await expect(page.getByTestId('chart-readout')).toHaveText('7 Dec · 2.5 mg93.4 kg');
+  await expect(chart.getByText('104 cm', { exact: true })).toBeVisible();
+});
+
+test('the ruler changes the weight', async ({ page, openApp }) => {
+  await openApp({ path: '/measurement/log' });
+  const weightField = page.getByRole('textbox', { name: 'Weight' });
+
+  await page.getByRole('button', { name: 'Decrease weight' }).click();
+  await expect(weightField).toHaveValue('89.9');
+
+  await dragAcross(page, page.getByTestId('ruler'), 0.2, 0.8);
+  await expect.poll(async () => Number(await weightField.inputValue())).toBeLessThan(89);
 });

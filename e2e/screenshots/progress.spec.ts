@@ -5,27 +5,13 @@ import {
   buildProfile,
   buildSymptomLog,
 } from '@evenweek/domain/test';
-import type { Locator, Page } from '@playwright/test';
 
 import { createDemoHistory } from '../../dev/demo/createDemoHistory';
 import { captureScreen } from '../support/captureScreen';
+import { dragAcross } from '../support/dragAcross';
 import { expect, test } from '../support/fixtures';
 
 const NOW = '2027-01-11T16:00Z';
-
-async function dragAcross(
-  page: Page,
-  target: Locator,
-  startFraction: number,
-  endFraction: number,
-): Promise<void> {
-  const box = await target.boundingBox();
-  if (!box) throw new Error('The drag target is not visible');
-  await page.mouse.move(box.x + box.width * startFraction, box.y + 30);
-  await page.mouse.down();
-  await page.mouse.move(box.x + box.width * endFraction, box.y + 30, { steps: 8 });
-  await page.mouse.up();
-}
 
 function createDailyHistory(): RecordWrite[] {
   const dates = listDates(addDaysToDate(NOW.slice(0, 10), -40), 41);
