@@ -49,6 +49,7 @@ const surfacePlugins: Plugins = [
           name: WIDGET.name,
           label: WIDGET.title,
           description: WIDGET.description,
+          previewImage: '../mobile/assets/widget-preview.png',
           minWidth: '140dp',
           minHeight: '140dp',
           targetCellWidth: 4,

@@ -1,3 +1,6 @@
+const { mkdir, writeFile } = require('node:fs/promises');
+const path = require('node:path');
+
 const {
   AndroidConfig,
   withAndroidManifest,
@@ -5,8 +8,6 @@ const {
   withPlugins,
   withStringsXml,
 } = require('expo/config-plugins');
-const { mkdir, writeFile } = require('node:fs/promises');
-const path = require('node:path');
 
 const METADATA_NAME = 'android.app.shortcuts';
 const CAPABILITY_NAME = 'actions.intent.OPEN_APP_FEATURE';

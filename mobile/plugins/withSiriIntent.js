@@ -1,5 +1,6 @@
-const { IOSConfig } = require('expo/config-plugins');
 const { readFileSync } = require('node:fs');
+
+const { IOSConfig } = require('expo/config-plugins');
 
 /** Adds the App Intent to the phone app's target. */
 module.exports = function withSiriIntent(config) {

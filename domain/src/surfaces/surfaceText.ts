@@ -1,5 +1,5 @@
 import type { DoseDoubt } from './externalDose';
-import { getDoseNoun, type DoseSummary } from '../dose';
+import { formatCountdown, getDoseNoun, type DoseSummary } from '../dose';
 import { formatDose, formatNumber } from '../quantities';
 import { formatLocalDate, formatRelativeDate, type LocalDate } from '../time';
 
@@ -47,16 +47,10 @@ export function describeDoseStatus(
     const next = nextDose ? ` · next ${formatRelativeDate(nextDose.date, today)}` : '';
     return { headline: `${getTitleNoun(summary)} logged`, detail: `${amount}${next}` };
   }
-  if (!nextDose) return { headline: 'Medicine paused', detail: amount };
-  const relativeDate = formatRelativeDate(nextDose.date, today);
-  if (nextDose.state === 'overdue')
-    return { headline: `Due since ${relativeDate}`, detail: amount };
-  if (nextDose.state === 'dueToday')
-    return { headline: `${getTitleNoun(summary)} due today`, detail: amount };
-  if (nextDose.daysUntil === 1) return { headline: `Next ${noun} tomorrow`, detail: amount };
+  const isDaysAway = nextDose !== null && nextDose.daysUntil > 1;
   return {
-    headline: `Next ${noun} in ${nextDose.daysUntil} days`,
-    detail: `${amount} · ${relativeDate}`,
+    headline: formatCountdown(summary, today),
+    detail: isDaysAway ? `${amount} · ${formatRelativeDate(nextDose.date, today)}` : amount,
   };
 }
 

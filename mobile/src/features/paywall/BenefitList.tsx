@@ -1,9 +1,11 @@
 import Camera from 'lucide-react-native/icons/camera';
 import ChartLine from 'lucide-react-native/icons/chart-line';
+import FileText from 'lucide-react-native/icons/file-text';
 import Phone from 'lucide-react-native/icons/phone';
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactNode } from 'react';
 
+import { useCapabilities } from '@/api/useCapabilities';
 import { Card, Column, IconTile, Row, Text } from '@/design';
 
 const BENEFITS = [
@@ -20,23 +22,31 @@ const BENEFITS = [
     detail: 'Live calls and unlimited messages',
   },
   {
-    icon: Camera,
-    tone: 'fibre',
-    title: 'Log a meal in seconds',
-    detail: 'Protein and fibre from a photo or a sentence',
-  },
-  {
     icon: ChartLine,
     tone: 'gentle',
     title: 'See what is changing',
-    detail: 'Trends, patterns and a monthly report',
+    detail: 'Weight trends and side-effect patterns',
   },
 ] as const;
+const PHOTO_BENEFIT = {
+  icon: Camera,
+  tone: 'fibre',
+  title: 'Log a meal from a photo',
+  detail: 'Protein and fibre from a picture of your plate',
+} as const;
+const REPORT_BENEFIT = {
+  icon: FileText,
+  tone: 'fibre',
+  title: 'A report for your prescriber',
+  detail: 'Your month in one PDF, in one tap',
+} as const;
 
 export function BenefitList(): ReactNode {
+  // Photo analysis is optional on the server, and is promised only where it works.
+  const lastBenefit = useCapabilities()?.canAnalyzePhotos ? PHOTO_BENEFIT : REPORT_BENEFIT;
   return (
     <Card>
-      {BENEFITS.map(({ icon, tone, title, detail }) => (
+      {[...BENEFITS, lastBenefit].map(({ icon, tone, title, detail }) => (
         <Row key={title} gap="md">
           <IconTile icon={icon} tone={tone} />
           <Column isFlexible>

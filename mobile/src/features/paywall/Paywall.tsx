@@ -1,9 +1,10 @@
 import { FREE_COACH_MESSAGES_PER_DAY } from '@evenweek/domain';
 import { useQuery } from '@tanstack/react-query';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, Column, Notice, Row, Skeleton, Text } from '@/design';
+import { Button, Column, EmptyState, Notice, Row, Skeleton, Text } from '@/design';
 import { useIsPremium } from '@/features/premium/useIsPremium';
 import { useServices } from '@/services/services';
 
@@ -114,7 +115,14 @@ export function Paywall({ onClose }: PaywallProps): ReactNode {
       subtitle="Everything in Evenweek is open to you. Thank you for being here."
       onClose={onClose}
       footer={<Button label="Continue" onPress={onClose} />}
-    />
+    >
+      <EmptyState
+        icon={BadgeCheck}
+        tone="fibre"
+        title="You’re all set"
+        message="Your plan and its renewal date are in Settings, under Subscription."
+      />
+    </PaywallFrame>
   );
 }
 

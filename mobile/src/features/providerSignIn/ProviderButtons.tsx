@@ -18,7 +18,7 @@ export function ProviderButtons(): ReactNode {
   if (!apple && !google) return null;
 
   return (
-    <Column gap="sm">
+    <Column gap="md">
       {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
       {isPending && (
         <Button label="Signing in" variant="outline" isLoading onPress={() => undefined} />

@@ -83,7 +83,7 @@ export function ExternalDoseForm({
   const footer = (
     <>
       <Button
-        label={doubt?.type === 'duplicate' ? `${logLabel} again` : logLabel}
+        label={doubt?.type === 'duplicate' ? `${logLabel} anyway` : logLabel}
         onPress={() => logDose(false)}
       />
       <Button label={discardLabel} variant="soft" onPress={onDiscard} />

@@ -3,12 +3,18 @@ import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 
-import { Button, Notice } from '@/design';
+import { Button, hideToast, Notice } from '@/design';
 import { useDoseHistory } from '@/features/dose/queries';
 import { useTimeZone, useToday } from '@/services/clock';
 
 import { describeDoubt, describeTapMoment, describeTapSource } from './externalDoseText';
 import { usePendingDoses } from './pendingDoses';
+
+function openConfirmation(): void {
+  // The toast of the previous dose would cover the form's buttons.
+  hideToast();
+  router.push('/confirm-dose');
+}
 
 function DoseNotice({ dose }: { dose: ExternalDose }): ReactNode {
   const history = useDoseHistory();
@@ -23,7 +29,7 @@ function DoseNotice({ dose }: { dose: ExternalDose }): ReactNode {
       title="A dose is waiting for you to confirm"
       message={doubt ? `${origin} ${describeDoubt(dose, doubt, today)}` : origin}
     >
-      <Button label="Review dose" isCompact onPress={() => router.push('/confirm-dose')} />
+      <Button label="Review dose" isCompact onPress={openConfirmation} />
     </Notice>
   );
 }

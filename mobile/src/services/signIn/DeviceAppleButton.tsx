@@ -6,21 +6,16 @@ import {
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SIZE, useTheme } from '@/design';
+import { SIZE } from '@/design';
 
 import type { AppleButtonProps } from './types';
 
-/** The system's button, which App Review expects. */
+/** The system's button, which App Review expects. Welcome is dark in both themes. */
 export function DeviceAppleButton({ onPress }: AppleButtonProps): ReactNode {
-  const { scheme } = useTheme();
   return (
     <AppleAuthenticationButton
       buttonType={AppleAuthenticationButtonType.CONTINUE}
-      buttonStyle={
-        scheme === 'dark'
-          ? AppleAuthenticationButtonStyle.WHITE
-          : AppleAuthenticationButtonStyle.BLACK
-      }
+      buttonStyle={AppleAuthenticationButtonStyle.WHITE}
       cornerRadius={SIZE.button / 2}
       onPress={onPress}
       style={styles.button}
