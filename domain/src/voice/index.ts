@@ -1,1 +1,3 @@
-export {};
+export * from './audio';
+export * from './protocol';
+export * from './timedWords';
