@@ -1,10 +1,7 @@
-import { once } from 'node:events';
-
 import { DAY_MS, MINUTE_MS } from '@evenweek/domain';
-import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
+import { startSmtpServer } from '../../test/smtpServer';
 import { createTestServer, createUniqueEmail } from '../../test/testServer';
 import { sessions, signInCodes } from '../db/tables/accounts';
 import { createSmtpMailer } from '../mail/mailer';
@@ -28,32 +25,14 @@ async function createAuthServer(overrides = {}) {
   };
 }
 
-async function startSmtpServer(options = {}) {
-  const messages = [];
-  const smtpServer = new SMTPServer({
-    authOptional: true,
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    async onData(stream, _session, callback) {
-      messages.push(await simpleParser(stream));
-      callback();
-    },
-    ...options,
-  });
-  await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => new Promise((resolve) => smtpServer.close(resolve)));
-  return {
-    messages,
-    mailer: createSmtpMailer(
-      `smtp://127.0.0.1:${smtpServer.server.address().port}`,
-      'hello@example.com',
-    ),
-  };
+async function createLoopbackMailer(options) {
+  const { smtpUrl, messages } = await startSmtpServer(options);
+  return { messages, mailer: createSmtpMailer(smtpUrl, 'hello@example.com') };
 }
 
 describe('over SMTP', () => {
   test('the emailed code signs in', async () => {
-    const { messages, mailer } = await startSmtpServer();
+    const { messages, mailer } = await createLoopbackMailer();
     const { app } = await createTestServer({ mailer });
     const email = createUniqueEmail();
 
@@ -70,7 +49,7 @@ describe('over SMTP', () => {
   });
 
   test('a refused recipient gives 503', async () => {
-    const { mailer } = await startSmtpServer({
+    const { mailer } = await createLoopbackMailer({
       onRcptTo: (_address, _session, callback) => callback(new Error('Refused')),
     });
     const { requestCode, email } = await createAuthServer({ mailer });

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme';
 import { hideToast, useCurrentToast, type ToastAction } from '../toast';
 import { SIZE, SPACING } from '../tokens';
+import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -46,18 +47,20 @@ export function ToastView(): ReactNode {
       <Text color="onInverse" style={styles.message}>
         {toast.message}
       </Text>
-      {toast.actions?.map((action) => (
-        <Touchable
-          key={action.label}
-          accessibilityLabel={action.label}
-          onPress={() => runAction(action)}
-          style={styles.action}
-        >
-          <Text variant="bodyStrong" color="inversePrimary">
-            {action.label}
-          </Text>
-        </Touchable>
-      ))}
+      <Row gap="xxs" isWrapping style={styles.actions}>
+        {toast.actions?.map((action) => (
+          <Touchable
+            key={action.label}
+            accessibilityLabel={action.label}
+            onPress={() => runAction(action)}
+            style={styles.action}
+          >
+            <Text variant="bodyStrong" color="inversePrimary">
+              {action.label}
+            </Text>
+          </Touchable>
+        ))}
+      </Row>
     </Animated.View>
   );
 }
@@ -87,6 +90,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     fontSize: 14,
     lineHeight: 20,
   },
+  actions: { flexShrink: 1, justifyContent: 'flex-end' },
   action: {
     minHeight: SIZE.touchTarget,
     minWidth: SIZE.touchTarget,
