@@ -67,8 +67,9 @@ export function LevelAxis({ model, layer, pills, edgeXs }: LevelAxisProps): Reac
   const timeZone = useTimeZone();
   const isUncut = (x: number, width: number): boolean =>
     edgeXs.every((edgeX) => Math.abs(x - edgeX) >= width / 2);
-  const anchorMs =
-    model.currentSeries?.lastLog?.takenAtMs ?? model.series[0]?.doses[0]?.takenAtMs ?? model.nowMs;
+  // A projected dose is on shot day even when the last log was late.
+  const projectedDose = model.series.flatMap(({ doses }) => doses).find(({ id }) => id === null);
+  const anchorMs = (projectedDose ?? model.currentSeries?.lastLog)?.takenAtMs ?? model.nowMs;
   const ticks = listDateTicks(
     getLocalDate(layer.startMs, timeZone),
     getLocalDate(layer.endMs, timeZone),

@@ -4,7 +4,7 @@ import { Circle, Path } from 'react-native-svg';
 
 import { useTheme } from '@/design';
 import { selectSpacedItems } from '@/design/charts/selectSpacedItems';
-import { useTimeZone } from '@/services/clock';
+import { useTimeZone, useToday } from '@/services/clock';
 
 import { getLevelY, type ChartLayer } from './chartGeometry';
 import type { ChartLogs } from './queries';
@@ -26,10 +26,13 @@ export function ProteinBars({
 }): ReactNode {
   const { colors } = useTheme();
   const timeZone = useTimeZone();
+  const today = useToday();
   const highestG = Math.max(1, findHighestProteinG(protein));
   const dayWidth = layer.getX(DAY_MS) - layer.getX(0);
+  // One zone offset serves every bar: an hour's error is invisible, and years of Intl calls are slow.
+  const noonOffsetMs = getInstantMs(today, '12:00', timeZone) - Date.parse(today);
   const bars = protein.map(({ localDate, proteinG }) => {
-    const x = layer.getX(getInstantMs(localDate, '12:00', timeZone));
+    const x = layer.getX(Date.parse(localDate) + noonOffsetMs);
     return `M${x} ${getLevelY(0)}V${getLevelY((PROTEIN_BAR_SHARE * proteinG) / highestG)}`;
   });
   return (

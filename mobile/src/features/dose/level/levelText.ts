@@ -46,7 +46,9 @@ export function describeLowPoint(
   const noun = getDoseNoun(route);
   return {
     title:
-      frequency === 'daily' ? 'A small dip each day' : `Low point ${formatOnDate(date, today)}`,
+      frequency === 'daily'
+        ? 'Lowest just before each dose'
+        : `Low point ${formatOnDate(date, today)}`,
     subtitle: `About ${percent}% of your peak, just before your next scheduled ${noun}.`,
   };
 }

@@ -47,9 +47,9 @@ import { deleteDose } from '../doseActions';
 import { formatOnDate, formatShortDate } from '../doseText';
 import type { DoseState } from '../queries';
 import type { DoseRequest } from '../recordDose';
+import { useDoseSubmission } from './useDoseSubmission';
 import { BodyDiagram } from '../sites/BodyDiagram';
 import { listRecentSites } from '../sites/recentSites';
-import { useDoseSubmission } from './useDoseSubmission';
 
 const DIAGRAM_WIDTH = 232;
 
