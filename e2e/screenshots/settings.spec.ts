@@ -1,6 +1,7 @@
 import { createSave } from '@evenweek/domain';
-import { buildDoseLog, buildMedication } from '@evenweek/domain/test';
 import type { Page } from '@playwright/test';
+
+import { buildDoseLog, buildMedication } from '@evenweek/domain/test';
 
 import { SHOTSY_CSV } from '../../domain/test/importHelpers';
 import { captureScreen } from '../support/captureScreen';
@@ -61,6 +62,7 @@ test('Reminders and the tablet notice', async ({ page, openApp }) => {
   await expect(page.getByText('You can eat and drink from')).toBeVisible();
   await captureScreen(page, 'today-tablet-timing', { height: 1400 });
   await page.getByRole('button', { name: 'Remind me' }).click();
+  await expect(page.getByText('Reminders are on')).toBeVisible();
   await page.goto('/settings/reminders');
   for (const name of ['Water', 'Weigh-in', 'Name my medicine'])
     await page.getByRole('switch', { name }).click();
@@ -92,6 +94,7 @@ test('Import', async ({ page, openApp }) => {
 test('Signing out and deleting the account', async ({ page, context, openApp }) => {
   await openApp({ path: '/settings', isPremium: false });
   await openRow(page, 'Sign out');
+  await expect(page.getByText('Everything is saved')).toBeVisible();
   await captureScreen(page, 'sign-out');
   await page.getByRole('button', { name: 'Stay signed in' }).click();
   await context.setOffline(true);

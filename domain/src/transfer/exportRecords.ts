@@ -44,7 +44,7 @@ export function createCsvExport(records: readonly TypedRecord[]): string {
       type,
       ...columnFields
         .slice(1)
-        .map((field) => (field ? formatCsvCell(field, data[field.name]) : '')),
+        .map((field) => (field ? formatCsvCell(field, data[field.name]) : null)),
     ]);
   });
   return BYTE_ORDER_MARK + Papa.unparse([headers, ...rows]);

@@ -43,5 +43,5 @@ export const SKIP_REASONS = {
   describeShot: (cell: string): string =>
     `${quoteCell(cell)} isn’t a medicine with an amount between 0.01 and 100 mg.`,
   describeValue: (header: string, cell: string): string =>
-    `${quoteCell(cell)} under ${quoteCell(header)} isn’t a value we can use.`,
+    `${quoteCell(cell)} under ${quoteCell(header)} is unreadable or out of range.`,
 };

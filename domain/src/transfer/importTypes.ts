@@ -44,7 +44,7 @@ export interface ImportPlan extends Omit<FileContents, 'records'> {
   additions: RecordWrite[];
   /** Moves the current medication's start date back to its first imported dose. */
   adjustments: RecordWrite[];
-  /** Settings that differ from the member's own; the member chooses whether to apply them. */
+  /** Settings and plan days that differ from the member's own; the member chooses whether to apply them. */
   settingsChanges: RecordWrite[];
   /** The number of records that the account already has. */
   duplicateCount: number;

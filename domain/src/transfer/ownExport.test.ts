@@ -156,6 +156,16 @@ describe('importing into an account that is in use', () => {
     });
   });
 
+  it('offers a different plan for a date that is already planned as a settings change', () => {
+    const planDays = RECORDS.filter((record) => record.type === 'planDay');
+    const generatedDays = planDays.map(({ type, data }) => ({
+      type,
+      data: { ...data, meals: [] },
+    }));
+    const plan = planText(exportJson(planDays), { existingRecords: generatedDays });
+    expect(convertToRecords(plan.settingsChanges)).toEqual(planDays);
+  });
+
   it('skips a dose whose medication is unknown', () => {
     const plan = planText(exportJson([{ type: 'doseLog', data: dose }]), { existingRecords });
     expect(plan.skippedEntries).toEqual([

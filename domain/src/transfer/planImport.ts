@@ -7,11 +7,14 @@ import type { FileContents, ImportContext, ImportPlan, ImportSource } from './im
 import { getMedicineKey, linkMedications } from './linkMedications';
 import { selectRecordData, validateRecord, type TypedRecord } from './typedRecord';
 
-const SETTINGS_TYPES: readonly RecordType[] = [
+/** Every account has records of these types under the same ids, so the file's can only replace them. */
+const REPLACEABLE_TYPES: readonly RecordType[] = [
   'profile',
   'targetOverrides',
   'preferences',
   'reminderSettings',
+  'planDay',
+  'groceryItem',
 ];
 
 function getKey({ type, data }: TypedRecord): string {
@@ -100,7 +103,7 @@ export function planImport(contents: FileContents, context: ImportContext): Impo
         location: describeLocation(record),
         reason: SKIP_REASONS.repeatedEntry,
       });
-    } else if (existing && SETTINGS_TYPES.includes(record.type)) {
+    } else if (existing && REPLACEABLE_TYPES.includes(record.type)) {
       const change = createSettingsChange(record, existing);
       if (change) settingsChanges.push(change);
     } else if (existing || existingEventKeys.has(getEventKey(record, source, medicineKeys) ?? '')) {

@@ -50,7 +50,7 @@ export function findTableLayout(
 }
 
 export function isBlankCell(cell: string): boolean {
-  return cell.trim() === '';
+  return cell === '' || cell.trim() === '';
 }
 
 /** Reads the rows below the header, leaving out empty rows and repeats of the header. */

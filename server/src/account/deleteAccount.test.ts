@@ -12,7 +12,9 @@ import type { Database } from '../db/connection';
 import { subscriptions } from '../db/tables/billing';
 import { coachQuotas } from '../db/tables/coachUsage';
 import { providerIdentities } from '../db/tables/oauth';
+import { voiceCalls } from '../db/tables/voice';
 import { hashSecret } from '../http/hashSecret';
+import { storePhoto } from '../meals/photos/photoStore';
 
 /** These hold only hashes, counts and expiry times, and the server removes a row once it expires. */
 const EXPIRING_TABLES = ['rate_limits', 'sign_in_nonces'];
@@ -46,6 +48,8 @@ async function createMemberWithAllData(server: TestServer): Promise<TestMember> 
   const member = await server.createMember({ isPremium: true, records: buildAccountRecords() });
   const userId = member.id;
   await requestCode(server, member.email);
+  await storePhoto(server.dependencies, userId, Buffer.from('jpeg'));
+  await database.insert(voiceCalls).values({ userId, callId: randomUUID() });
   await database.insert(coachQuotas).values({ userId, messageCount: 1, resetsAtMs: 0 });
   await database
     .insert(providerIdentities)
@@ -141,14 +145,12 @@ describe('DELETE /account', () => {
   it('deletes the account and reports it when Apple’s token cannot be revoked', async () => {
     const { dependencies, createMember } = await createTestServer();
     const member = await createMember();
-    await dependencies.database
-      .insert(providerIdentities)
-      .values({
-        userId: member.id,
-        provider: 'apple',
-        subject: randomUUID(),
-        refreshToken: 'token',
-      });
+    await dependencies.database.insert(providerIdentities).values({
+      userId: member.id,
+      provider: 'apple',
+      subject: randomUUID(),
+      refreshToken: 'token',
+    });
 
     const response = await requestDeletion(member);
 

@@ -12,6 +12,7 @@ export async function clearDeviceData(services: Services, accountId: string): Pr
     clearSurfaces(services.surfaces),
     services.documents.deleteAllPdfs(),
     services.files.deleteSharedFiles(),
+    Promise.resolve().then(services.callAudio.deleteLeftoverClips),
   ]);
   const failure = [...storeResults, ...otherResults].find((result) => result.status === 'rejected');
   if (failure) throw failure.reason;

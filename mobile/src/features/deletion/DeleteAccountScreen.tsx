@@ -9,6 +9,8 @@ import { useLocalValue, writeLocalValue } from '@/db/localValues';
 import { useStore } from '@/db/store';
 import { Button, ListCard, ListRow, Notice, Screen, Text, TextField } from '@/design';
 import { useAccount } from '@/features/account/sessionManager';
+import { MANAGEMENT_URLS } from '@/features/paywall/subscriptionText';
+import { useServices } from '@/services/services';
 
 import { IS_DELETION_PENDING } from './pendingDeletion';
 import { PendingDeletionNotice } from './PendingDeletionNotice';
@@ -16,6 +18,7 @@ import { PendingDeletionNotice } from './PendingDeletionNotice';
 const CONFIRMATION_WORD = 'DELETE';
 
 export function DeleteAccountScreen(): ReactNode {
+  const { billing, openUrl } = useServices();
   const store = useStore();
   const { email } = useAccount();
   const isPending = useLocalValue(IS_DELETION_PENDING) ?? false;
@@ -71,7 +74,14 @@ export function DeleteAccountScreen(): ReactNode {
         icon={CreditCard}
         title="A subscription is cancelled separately"
         message="Deleting your account doesn’t stop App Store or Google Play payments. Cancel it in the store."
-      />
+      >
+        <Button
+          label="Manage subscriptions"
+          variant="outline"
+          isCompact
+          onPress={() => openUrl(MANAGEMENT_URLS[billing.store])}
+        />
+      </Notice>
       {!isPending && (
         <TextField
           label={`Type ${CONFIRMATION_WORD} to confirm`}

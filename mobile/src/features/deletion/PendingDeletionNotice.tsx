@@ -38,7 +38,6 @@ function DeletionProgress(): ReactNode {
         label="Keep my account"
         variant="outline"
         isCompact
-        isDisabled={isAttempting}
         onPress={() => writeLocalValue(store, IS_DELETION_PENDING, false)}
       />
     </Notice>

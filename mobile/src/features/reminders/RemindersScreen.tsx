@@ -46,6 +46,11 @@ import { IS_REMINDER_OFFER_ANSWERED } from './ReminderOffer';
 import { useNotificationPermission } from './useNotificationPermission';
 import { WaterTimesField } from './WaterTimesField';
 
+const SHORT_WEEKDAY_OPTIONS = WEEKDAY_OPTIONS.map(({ value, label }) => ({
+  value,
+  label: label.slice(0, 3),
+}));
+
 interface SectionProps {
   settings: ReminderSettings;
   summary: DoseSummary | undefined;
@@ -149,9 +154,7 @@ function WaterRows({ settings, summary, onChange }: SectionProps): ReactNode {
         icon={Droplet}
         tone="water"
         title="Water"
-        subtitle={
-          isOnTablets ? 'Never in the 30 minutes after your tablet' : 'At the times you choose'
-        }
+        subtitle={isOnTablets ? 'Waits 30 minutes after your tablet' : 'At the times you choose'}
         isOn={settings.isWaterReminderOn}
         onChange={(isWaterReminderOn) => onChange({ isWaterReminderOn })}
       />
@@ -182,7 +185,7 @@ function WeighInRows({ settings, onChange }: SectionProps): ReactNode {
         <Details>
           <ChoiceChips
             label="Weigh-in day"
-            options={WEEKDAY_OPTIONS}
+            options={SHORT_WEEKDAY_OPTIONS}
             value={settings.weighInWeekday}
             onChange={(weighInWeekday) => onChange({ weighInWeekday })}
           />

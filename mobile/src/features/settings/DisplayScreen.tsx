@@ -32,11 +32,7 @@ export function DisplayScreen(): ReactNode {
   return (
     <Screen title="Units and appearance">
       <Card>
-        <CardHeading
-          icon={Ruler}
-          title="Units"
-          subtitle="What you’ve logged is converted, not changed."
-        />
+        <CardHeading icon={Ruler} title="Units" subtitle="Your history is shown in these too." />
         <Field label="Weight">
           <SegmentedControl
             accessibilityLabel="Weight"

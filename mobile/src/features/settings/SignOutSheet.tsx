@@ -1,25 +1,37 @@
 import { formatCount } from '@evenweek/domain';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 
 import { useLocalValue } from '@/db/localValues';
 import { Button, Column, Notice, Sheet, Text, type SheetProps } from '@/design';
 import { useSignOut } from '@/features/account/useSignOut';
 import { IS_DELETION_PENDING } from '@/features/deletion/pendingDeletion';
-import { useOutboxCounts } from '@/sync/useSyncStatus';
+import { useIsOnline } from '@/services/useIsOnline';
+import { useHasSyncFailed, useOutboxCounts } from '@/sync/useSyncStatus';
 
 export function SignOutSheet({
   isOpen,
   onClose,
 }: Pick<SheetProps, 'isOpen' | 'onClose'>): ReactNode {
   const signOut = useSignOut();
-  const { unsentCount } = useOutboxCounts();
+  const { unsentCount, rejectedCount } = useOutboxCounts();
+  const hasSyncFailed = useHasSyncFailed();
+  const isOnline = useIsOnline();
+  const isSending = isOnline && !hasSyncFailed && unsentCount > rejectedCount;
   const isDeletionPending = useLocalValue(IS_DELETION_PENDING) ?? false;
   const hasWarning = unsentCount > 0 || isDeletionPending;
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title="Sign out?">
-      {unsentCount > 0 && (
+      {isSending && (
+        <Notice
+          icon={CloudUpload}
+          title="Sending your latest changes"
+          message="Wait a moment. Signing out now would erase them."
+        />
+      )}
+      {unsentCount > 0 && !isSending && (
         <Notice
           tone="danger"
           icon={CloudOff}

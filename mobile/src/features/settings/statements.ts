@@ -38,7 +38,7 @@ export const PRIVACY_STATEMENTS: readonly Statement[] = [
     icon: MessageCircle,
     tone: 'gentle',
     title: 'What Nora reads',
-    text: 'Before she answers, Nora reads your profile, medicine, targets, recent logs and notes, and her memory. That happens on servers we run. You can see, edit and delete everything she remembers.',
+    text: 'Before she answers, Nora reads your profile, food preferences, targets, doses, weight, latest period, the past week’s logs and notes, your last few messages and her memory. That happens on servers we run. You can see, edit and delete everything she remembers.',
   },
   {
     icon: Mic,
@@ -50,13 +50,13 @@ export const PRIVACY_STATEMENTS: readonly Statement[] = [
     icon: Camera,
     tone: 'protein',
     title: 'Meal photos',
-    text: 'A photo you take or choose is sent to our server to be analysed, and kept with your meal. Its location and camera details are removed.',
+    text: 'A photo you take or choose is sent to our server to be analysed, and kept with your meal. Its location and camera details are removed. A photo that no meal uses is deleted after about 30 days.',
   },
   {
     icon: Smartphone,
     tone: 'fibre',
     title: 'On your phone',
-    text: 'A full copy stays on this phone so that Evenweek works offline. Reminders and reports are made here. Reminders don’t name your medicine unless you ask them to. A widget or watch shows your next dose to anyone who can see it.',
+    text: 'A full copy stays on this phone so that Evenweek works offline, and an iPhone includes it in its backups. Reminders and reports are made here. Reminders don’t name your medicine unless you ask them to. The widget, watch and voice assistant do name it, if you use them.',
   },
   {
     icon: CreditCard,

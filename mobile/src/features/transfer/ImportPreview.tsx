@@ -119,7 +119,7 @@ export function ImportPreview({ plan, fileName, onPickFile }: ImportPreviewProps
         <ListCard>
           <SwitchRow
             title="Restore settings"
-            subtitle="Replaces your profile, targets, reminders and food preferences, including allergies, with the file’s."
+            subtitle="Replaces your profile, targets, reminders, meal plan and food preferences, including allergies, with the file’s."
             isOn={isRestoringSettings}
             onChange={setIsRestoringSettings}
           />

@@ -51,7 +51,7 @@ export function ImportScreen(): ReactNode {
           <EmptyState
             icon={FileUp}
             title="Bring your history with you"
-            message="You’ll see what will be added before anything is saved. Entries you already have stay as they are."
+            message="You’ll see what will be added before anything is saved. Nothing is added twice."
           />
           <ListCard>
             <ListRow
