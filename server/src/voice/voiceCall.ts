@@ -97,7 +97,7 @@ export class VoiceCall {
   }
 
   private async startCall(token: string): Promise<void> {
-    const { dependencies, registry, getEngines } = this.context;
+    const { dependencies, registry, getEngines, log } = this.context;
     const member = await authenticateToken(dependencies, token);
     if (this.ending) return;
     if (!isPremiumActive(member.premiumExpiresAtMs, dependencies.getNowMs()))
@@ -111,7 +111,7 @@ export class VoiceCall {
     const recognizer = (await engines.acquireRecognizer?.()) ?? null;
     if (this.ending) return recognizer?.release();
     this.conversation = new Conversation({
-      coach: createCallCoach(dependencies, member),
+      coach: createCallCoach(dependencies, member, log),
       detectSpeech: engines.createSpeechDetector(),
       recognizer,
       synthesizeSpeech: engines.synthesizeSpeech,

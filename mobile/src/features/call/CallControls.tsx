@@ -94,7 +94,7 @@ export function CallControls({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  controls: { justifyContent: 'center' },
+  controls: { justifyContent: 'center', paddingTop: SPACING.sm },
   control: { minWidth: CONTROL_SIZE + SPACING.sm, alignItems: 'center', gap: 6 },
   circle: {
     width: CONTROL_SIZE,

@@ -17,7 +17,7 @@ import {
 } from '@/design';
 import { useServices } from '@/services/services';
 
-import { ENDING_TEXTS, INPUT_NOTICES, type EndingText } from './callText';
+import { ENDING_TEXTS, INPUT_NOTICES, INTRODUCTION, type EndingText } from './callText';
 import type { CallEnding, CallState } from './session/callState';
 
 function CallPanel({
@@ -41,6 +41,21 @@ function CallPanel({
         </Column>
       </Row>
       {children}
+    </Column>
+  );
+}
+
+/** Fills the transcript's space until there is one. */
+export function CallIntroduction(): ReactNode {
+  const styles = useStyles();
+  return (
+    <Column gap="xs" isFlexible style={styles.introduction}>
+      <Text variant="heading" color="onHero" isCentered maxFontSizeMultiplier={1.3}>
+        {INTRODUCTION.title}
+      </Text>
+      <Text color="onHeroMuted" isCentered maxFontSizeMultiplier={1.3}>
+        {INTRODUCTION.message}
+      </Text>
     </Column>
   );
 }
@@ -124,6 +139,7 @@ export function EndingNotice({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  introduction: { overflow: 'hidden', paddingTop: SPACING.lg, paddingHorizontal: SPACING.xxl },
   inset: { marginHorizontal: SPACING.lg },
   panel: {
     marginHorizontal: SPACING.lg,

@@ -12,7 +12,13 @@ import { CALL_COLORS } from './callColors';
 import { CallComposer } from './CallComposer';
 import { CallControls } from './CallControls';
 import { CallHeader } from './CallHeader';
-import { EndingNotice, getInputProblem, HelpLines, InputNotice } from './CallNotices';
+import {
+  CallIntroduction,
+  EndingNotice,
+  getInputProblem,
+  HelpLines,
+  InputNotice,
+} from './CallNotices';
 import { CallPrompts } from './CallPrompts';
 import { CallTranscript } from './CallTranscript';
 import { useCallSession } from './useCallSession';
@@ -87,7 +93,7 @@ function Call({ draft, onChangeDraft, onCallAgain }: CallProps): ReactNode {
           state={state}
           avatarSize={isTyping ? null : getAvatarSize(height / fontScale, hasNotice)}
         />
-        <CallTranscript session={session} state={state} />
+        {hasTranscript ? <CallTranscript session={session} state={state} /> : <CallIntroduction />}
         {(hasNotice || ending) && (
           <ScrollView style={styles.notices} contentContainerStyle={styles.noticeContent}>
             <HelpLines helpLines={helpLines} />

@@ -9,7 +9,7 @@ import type { CallSession } from './session/callSession';
 import type { Reply } from './session/callState';
 import { useAnimationFrame } from './useAnimationFrame';
 
-const WORD_PADDING = 6;
+const WORD_PADDING = 5;
 
 type WordStatus = 'played' | 'current' | 'upcoming';
 
@@ -102,7 +102,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   word: {
     maxWidth: '100%',
     paddingHorizontal: WORD_PADDING,
-    marginRight: 1 - WORD_PADDING,
+    marginRight: 2 - WORD_PADDING,
     borderRadius: 10,
   },
   currentWord: { backgroundColor: colors.spokenWordTint },

@@ -108,6 +108,11 @@ export const ENDING_TEXTS: Record<CallEnding, EndingText> = {
   rate_limited: FAULT,
 };
 
+export const INTRODUCTION = {
+  title: 'Talk it through',
+  message: 'Ask about food, side effects or your week. Your voice is never recorded.',
+} as const;
+
 export const INPUT_NOTICES = {
   denied: {
     title: 'Nora can’t hear you',

@@ -1,20 +1,19 @@
-import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { useApi } from '@/api/client';
 import { useServices } from '@/services/services';
-import { useIsOnline } from '@/services/useIsOnline';
 import { useSync } from '@/sync/syncEngine';
 
 import { CallSession } from './session/callSession';
 import type { CallState } from './session/callState';
 
-/** Starts a call on mount, and ends it on unmount. */
+/** Starts a call once the network state is known, and ends it on unmount. */
 export function useCallSession(): { session: CallSession; state: CallState } {
   const services = useServices();
   const api = useApi();
   const sync = useSync();
-  const isOnline = useIsOnline();
+
   const [session] = useState(
     () =>
       new CallSession({
@@ -28,17 +27,17 @@ export function useCallSession(): { session: CallSession; state: CallState } {
   const state = useSyncExternalStore(session.subscribe, session.getState);
   const hasEnded = state.ending !== null;
 
-  const startCall = useEffectEvent(() => (isOnline ? session.start() : session.end('offline')));
   useEffect(() => {
-    void startCall();
+    const unsubscribe = services.network.subscribe((isOnline) => session.handleNetwork(isOnline));
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'background') session.handleBackground();
     });
     return () => {
+      unsubscribe();
       subscription.remove();
       session.end('hung_up');
     };
-  }, [session]);
+  }, [services, session]);
 
   useEffect(() => (hasEnded ? undefined : services.keepScreenAwake()), [hasEnded, services]);
 

@@ -65,7 +65,10 @@ export class VoskDecoder {
   }
 
   free(): Promise<void> {
-    return this.enqueue(() => this.library.freeRecognizer(this.recognizer));
+    return this.enqueue(async () => {
+      await this.library.freeRecognizer(this.recognizer);
+      await this.library.trimHeap(0);
+    });
   }
 
   private async decodeSamples(samples: Int16Array): Promise<void> {

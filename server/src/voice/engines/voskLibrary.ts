@@ -19,6 +19,8 @@ export interface VoskLibrary {
   getResult: (recognizer: Pointer) => Promise<string>;
   getFinalResult: (recognizer: Pointer) => Promise<string>;
   freeRecognizer: (recognizer: Pointer) => Promise<void>;
+  /** Returns freed memory to the system, which glibc otherwise keeps in each thread's arena. */
+  trimHeap: (retainedByteCount: number) => Promise<unknown>;
 }
 
 const LIBRARY_PATHS: Record<string, string> = {
@@ -57,5 +59,9 @@ export async function loadVoskLibrary(libraryPath: string): Promise<VoskLibrary>
     getResult: bindFunction('str vosk_recognizer_result(void *)'),
     getFinalResult: bindFunction('str vosk_recognizer_final_result(void *)'),
     freeRecognizer: bindFunction('void vosk_recognizer_free(void *)'),
+    trimHeap:
+      process.platform === 'linux'
+        ? bindFunction('int malloc_trim(size_t)')
+        : async () => undefined,
   };
 }

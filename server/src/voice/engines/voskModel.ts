@@ -47,6 +47,7 @@ export async function loadVoskModel(libraryPath: string, directory: string): Pro
   async function createWarmDecoder(warmUpSpeech: Int16Array): Promise<VoskDecoder> {
     const decoder = await VoskDecoder.create(library, model);
     await decoder.finishSegment(warmUpSpeech);
+    await library.trimHeap(0);
     return decoder;
   }
 

@@ -2,7 +2,7 @@ import type { Recognition, Recognizer } from './types';
 import type { VoskDecoder } from './voskDecoder';
 
 /** The general decoder keeps every graph state that it has visited: about 1 MB a second of speech. */
-const MAX_DECODED_MS = 45_000;
+const MAX_DECODED_MS = 35_000;
 
 /** A general and a domain decoder that hear the same audio. Calls reuse it one after another. */
 export class VoskRecognizer implements Recognizer {

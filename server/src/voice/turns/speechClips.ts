@@ -21,7 +21,7 @@ export async function* generateClipTexts(
 ): AsyncGenerator<string> {
   let isFirst = true;
   for await (const sentence of sentences) {
-    const text = sentence.trim();
+    const text = sentence.trim().replace(/^• /, '');
     if (!/[\p{L}\d]/u.test(text)) continue;
     yield* isFirst ? splitFirstClause(text) : [text];
     isFirst = false;

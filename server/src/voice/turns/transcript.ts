@@ -91,7 +91,7 @@ export function joinTranscripts(first: Transcript, second: Transcript): Transcri
   };
 }
 
-export function isGarbled({ words }: Transcript): boolean {
+export function isGarbled(words: readonly RecognizedWord[]): boolean {
   return getMeanConfidence(words) < MIN_CLEAR_CONFIDENCE;
 }
 

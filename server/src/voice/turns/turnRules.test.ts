@@ -65,6 +65,12 @@ describe('createTranscript', () => {
     });
   });
 
+  it('asks again when only an unclear reading matches safety triage', () => {
+    const transcript = transcribe('a jest:0.9 plan:0.9', 'a chest:0.5 pain:0.5');
+
+    expect(interpretTranscript(transcript)).toEqual({ type: 'garbled' });
+  });
+
   it('restores a medicine name from its sound-alike', () => {
     expect(formatWords(createWords('i take oh zen pick'))).toBe('i take Ozempic');
   });

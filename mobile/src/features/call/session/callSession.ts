@@ -38,6 +38,7 @@ export class CallSession {
   private stopMicrophone: (() => void) | null = null;
   private microphoneLevel = 0;
   private isMemberSpeaking = false;
+  private isStarted = false;
   private isRequestingPermission = false;
   private typingReportedAtMs = 0;
 
@@ -52,6 +53,8 @@ export class CallSession {
 
   /** Never rejects: a failure ends the call or sets `microphoneStatus`. */
   async start(): Promise<void> {
+    if (this.isStarted || this.state.ending) return;
+    this.isStarted = true;
     const { services, apiUrl, token } = this.options;
     await Promise.all([
       this.syncRecords(),
@@ -78,6 +81,12 @@ export class CallSession {
     this.stopMicrophone?.();
     if (this.state.connectedAtMs === null) this.connection?.close();
     else this.connection?.sendEvent({ type: 'end', reason: ending });
+  }
+
+  /** A connected call rides out a short outage; its heartbeat timeout ends it otherwise. */
+  handleNetwork(isOnline: boolean): void {
+    if (isOnline) void this.start();
+    else if (this.state.connectedAtMs === null) this.end('offline');
   }
 
   /** Android reports its permission dialog as the app going to the background. */
