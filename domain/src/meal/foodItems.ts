@@ -46,22 +46,27 @@ export interface PortionCount {
   count: number;
 }
 
-/** Returns the first of `portions` of which `grams` is a whole count, or failing that a half count. */
+/** Returns the first of `portions` of which `grams` is a whole or half count. */
 export function findPortionCount(
   portions: readonly FoodPortion[],
   grams: number,
 ): PortionCount | null {
-  for (const step of [1, 0.5]) {
-    for (const portion of portions) {
-      const exactCount = grams / portion.grams;
-      const count = Math.round(exactCount / step) * step;
-      if (count > 0 && Math.abs(exactCount - count) <= PORTION_COUNT_TOLERANCE)
-        return { portion, count };
-    }
+  for (const portion of portions) {
+    const exactCount = grams / portion.grams;
+    const count = Math.round(exactCount * 2) / 2;
+    if (count > 0 && Math.abs(exactCount - count) <= PORTION_COUNT_TOLERANCE)
+      return { portion, count };
   }
   return null;
 }
 
+function pluralizeLabel(label: string): string {
+  if (/^(whole|small|large|tbsp|tsp)$/.test(label)) return label;
+  return `${label.replace(/y$/, 'ie').replace(/f$/, 've').replace(/s$/, 'se')}s`;
+}
+
+/** Formats "½ cup", "2 slices" or "1.2 servings". */
 export function formatPortionCount({ portion, count }: PortionCount): string {
-  return `${formatNumber(count, 1)} × ${portion.label}`;
+  const countText = formatNumber(count, 1).replace(/(^0)?\.5$/, '½');
+  return `${countText} ${roundTo(count, 1) > 1 ? pluralizeLabel(portion.label) : portion.label}`;
 }

@@ -66,6 +66,7 @@ export const CONDIMENTS_TABLE: FoodTable = {
     ['Ranch dressing', ['ranch'], '83113500', 430, 1.3, 0, { serving: 30, cup: 240, tbsp: 15, packet: 44, container: 70 }],
     ['Light ranch dressing', [], '83205560', 160, 1.5, 0, { serving: 30, cup: 240, tbsp: 15, packet: 44 }],
     ['Caesar dressing', [], '83102000', 542, 2.2, 0.5, { serving: 29, cup: 235, tbsp: 15, packet: 44, container: 57 }],
+    ['Light Caesar dressing', [], '83203000', 110, 0.3, 0.1, { serving: 30, cup: 240, tbsp: 15, packet: 44, container: 57 }],
     ['Vinaigrette', ['italian dressing', 'balsamic vinaigrette', 'balsamic dressing'], '83106000', 240, 0.4, 0, { serving: 29, cup: 235, tbsp: 15, packet: 44, container: 57 }],
     ['French dressing', [], '83104000', 419, 0.9, 2.4, { serving: 31, cup: 250, tbsp: 16, packet: 44, container: 57 }],
     ['Blue cheese dressing', [], '83101000', 484, 1.4, 0.4, { serving: 31, cup: 245, tbsp: 15, packet: 44, container: 57 }],

@@ -37,6 +37,11 @@ export const DAIRY_TABLE: FoodTable = {
     ['Chocolate milkshake', ['chocolate shake'], '11542100', 150, 3.7, 1.6, { serving: 405, cup: 224, small: 405, medium: 526, large: 690 }],
     ['Light milkshake', [], '11541135', 92, 3.9, 0.1, { serving: 280, cup: 224 }],
     ['Yogurt drink', ['lassi', 'drinking yogurt', 'yakult', 'actimel', 'liquid yogurt'], '11436000', 74, 3.6, 0.1, { serving: 150, cup: 245, bottle: 150 }],
+    ['Whole strawberry milk', [], '11519050', 86, 3, 0, { serving: 248, cup: 248, container: 248 }],
+    ['Plant milk hot chocolate', [], '11512030', 76, 0.9, 0.1, { serving: 248, cup: 248 }],
+    ['Malted milkshake', [], '11541400', 125, 3.8, 0.2, { serving: 280, cup: 224 }],
+    ['Licuado', ['batido'], '11551050', 75, 2.3, 0.6, { serving: 324, cup: 216 }],
+    ['Chocolate soya milk', [], '11321000', 64, 3.4, 0.1, { serving: 244, cup: 244 }],
   ],
   yogurts: [
     ['Yogurt', [], '11400000', 94, 6.7, 0.1, { serving: 170, cup: 245, container: 170 }],
@@ -64,6 +69,9 @@ export const DAIRY_TABLE: FoodTable = {
     ['Cottage cheese', [], '14200100', 82, 11, 0, { serving: 105, cup: 210 }],
     ['Low-fat cottage cheese', ['2% cottage cheese', 'light cottage cheese'], '14204010', 82, 11, 0, { serving: 113, cup: 226 }],
     ['Fat-free cottage cheese', [], '14203010', 72, 10.3, 0, { serving: 105, cup: 210 }],
+    ['Whole milk fruit yogurt', [], '11431000', 106, 3.3, 0.2, { serving: 170, cup: 245, container: 170 }],
+    ['Low-fat Greek fruit yogurt', [], '11434010', 91, 9.1, 0.1, { serving: 150, cup: 245, container: 150 }],
+    ['Fat-free Greek fruit yogurt', [], '11434020', 83, 9.2, 0.1, { serving: 150, cup: 245, container: 150 }],
   ],
   cheeses: [
     ['Cheese', [], '14010000', 381, 20.7, 0, { serving: 21, cup: 113, slice: 21, stick: 28 }],
@@ -94,6 +102,8 @@ export const DAIRY_TABLE: FoodTable = {
     ['Light cream cheese', ['reduced fat cream cheese'], '14303010', 264, 9.1, 0, { serving: 30, cup: 240, tbsp: 15 }],
     ['American cheese', ['processed cheese'], '14410110', 340, 16.8, 0, { serving: 21, cup: 140, slice: 21, stick: 28 }],
     ['Cheese spread', ['laughing cow', 'dairylea'], '14420100', 290, 16.4, 0, { serving: 21, cup: 244, mini: 4.7, slice: 21, wedge: 21 }],
+    ['Reduced-fat American cheese', [], '14410120', 240, 17.6, 0, { serving: 21, cup: 140, slice: 21, stick: 28 }],
+    ['Cotija', ['queso cotija'], '14134000', 351, 23.8, 0, { serving: 21, cup: 100, tbsp: 6.2 }],
   ],
   toppings: [
     ['Cream', ['single cream'], '12100100', 131, 3.1, 0, { serving: 20, cup: 240, container: 11 }],

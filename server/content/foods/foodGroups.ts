@@ -2,7 +2,7 @@ import type { FoodGroup } from './foodRow';
 
 const SANDWICH_PARTS = `bread bun roll bagel tortilla pitta white wheat wholemeal rye sourdough multigrain
   ciabatta baguette sandwich sub burger patty fillet meat beef cheese american cheddar swiss lettuce
-  tomato onion pickle cucumber vegetable salad mayonnaise mustard butter jam sauce chilli`;
+  tomato onion pickle cucumber vegetable salad mayonnaise mustard ketchup butter jam sauce chilli`;
 const SWEET_FLAVOURS = `chocolate chip vanilla caramel fudge toffee nougat icing sugar butter cream honey
   cinnamon mint coconut nut almond peanut pecan walnut hazelnut fruit raisin strawberry raspberry
   blueberry cherry lemon orange apple banana oatmeal cereal candy`;
@@ -19,12 +19,12 @@ export const INCLUDED_PARTS: Partial<Record<FoodGroup, string>> = {
   eggDishes: 'egg cheese onion pepper tomato spinach mushroom vegetable milk butter oil',
   pizzas: `crust thin thick cheese mozzarella tomato sauce meat sausage pepperoni ham bacon chicken
     vegetable onion pepper mushroom olive pineapple`,
-  mexicanDishes: `tortilla shell corn flour meat beef pork chicken fish egg potato bean rice cheese lettuce tomato onion
+  mexicanDishes: `tortilla shell corn flour meat mince beef pork chicken fish egg potato bean rice cheese lettuce tomato onion
     pepper vegetable sour cream red green chilli sauce`,
   asianDishes: 'meat vegetable onion pepper carrot garlic ginger egg soya sauce',
-  pastaDishes: `pasta noodle tomato cream sauce meat beef turkey cheese vegetable carrot broccoli onion
+  pastaDishes: `pasta noodle tomato cream sauce meat mince beef turkey cheese vegetable carrot broccoli onion
     mushroom garlic`,
-  mainDishes: 'meat beef bean vegetable carrot onion tomato gravy sauce',
+  mainDishes: 'meat mince beef bean vegetable potato carrot onion tomato gravy sauce',
   soups:
     'meat chicken beef bean noodle rice vegetable carrot onion celery potato tomato cream broth',
   salads:
@@ -85,4 +85,68 @@ export const REMOVABLE_PARTS: readonly RemovablePart[] = [
   { word: 'bun', foodName: 'Burger bun', dishPattern: /burger$|sandwich|hot dog|whopper|mac$/i },
   { word: 'bread', foodName: 'Burger bun', dishPattern: /burger$|sandwich/i },
   { word: 'rice', foodName: 'Rice', dishPattern: /burrito bowl|poke/i },
+];
+
+/** For each group, the general nouns that may follow a food's own name: "tuna fish", "gazpacho soup". */
+export const CLASS_NOUNS: Partial<Record<FoodGroup, string>> = {
+  bakes: 'cake cookie pastry',
+  bars: 'bar',
+  breads: 'bread',
+  breakfastSandwiches: 'sandwich',
+  cereals: 'cereal',
+  cheeses: 'cheese',
+  confectionery: 'candy bar',
+  fruits: 'fruit',
+  meats: 'meat sausage',
+  nuts: 'nut',
+  potatoes: 'potato',
+  poultry: 'meat',
+  sandwiches: 'sandwich burger',
+  seafood: 'fish steak',
+  shakes: 'shake',
+  snacks: 'cracker',
+  soups: 'soup',
+  toppings: 'dip sauce',
+};
+
+/** In "a ham and tomato sandwich", a food of the first groups fills a dish of the second. */
+export const FILLING_GROUPS: readonly FoodGroup[] = [
+  'cheeses',
+  'eggs',
+  'legumes',
+  'meats',
+  'poultry',
+  'seafood',
+  'vegetables',
+];
+export const FILLED_GROUPS: readonly FoodGroup[] = [
+  'bakes',
+  'breakfastSandwiches',
+  'eggDishes',
+  'mainDishes',
+  'mexicanDishes',
+  'pastaDishes',
+  'pizzas',
+  'sandwiches',
+  'soups',
+];
+
+/** A dish of these groups is the sum of its measured ingredients: "a smoothie made with 200 ml milk and a banana". */
+export const ASSEMBLED_GROUPS: readonly FoodGroup[] = [
+  'drinks',
+  'eggDishes',
+  'mainDishes',
+  'salads',
+  'shakes',
+  'soups',
+];
+
+/** Foods that stand beside a dish, and are never part of its weight. */
+export const SIDE_DISH_GROUPS: readonly FoodGroup[] = [
+  'breads',
+  'drinks',
+  'grains',
+  'potatoes',
+  'salads',
+  'snacks',
 ];

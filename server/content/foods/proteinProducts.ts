@@ -14,6 +14,8 @@ export const PROTEIN_PRODUCTS_TABLE: FoodTable = {
     ['SlimFast shake', ['slimfast', 'slim fast'], '95110000', 57, 3.3, 1.6, { serving: 341, cup: 248, can: 341 }],
     ['Instant breakfast drink', ['carnation breakfast'], '95102000', 92, 5.5, 0.1, { serving: 341, cup: 248, bottle: 341 }],
     ['Protein smoothie', [], '11553120', 79, 7.3, 1.1, { serving: 324, cup: 216, small: 540, medium: 864, large: 1080 }],
+    ['PediaSure', [], '11710801', 99, 2.9, 0, { serving: 248, bottle: 248, cup: 248 }],
+    ['Boost Plus', [], '95101010', 138, 5.4, 1.2, { serving: 256, cup: 256, bottle: 256 }],
   ],
   powders: [
     ['Whey protein powder', ['whey', 'whey protein', 'protein powder', 'casein'], '95230000', 352, 78.1, 3.1, { serving: 30, tbsp: 13, scoop: 30 }],

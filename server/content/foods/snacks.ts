@@ -44,5 +44,9 @@ export const SNACKS_TABLE: FoodTable = {
     ['Rice cake', [], '54318500', 392, 7.1, 4.2, { serving: 18, cup: 30, bag: 45, 'small bag': 45, 'large bag': 85, each: 9 }],
     ['Rice crackers', [], '54319000', 416, 10, 0, { serving: 18, cup: 40, each: 3 }],
     ['Graham crackers', [], '54102010', 430, 6.7, 3.4, { serving: 18, cup: 85, mini: 3, bag: 45, stick: 3, 'small bag': 45, 'large bag': 85, each: 15 }],
+    ['Chocolate pretzels', ['yogurt pretzels'], '54408200', 467, 7, 3.5, { serving: 28, cup: 86, mini: 4, bag: 28, each: 4, 'small bag': 28, 'medium bag': 57, 'large bag': 85 }],
+    ['Microwave popcorn', [], '54403051', 518, 9.1, 10.2, { serving: 35, cup: 14 }],
+    ['Funyuns', ['onion flavoured rings'], '54406010', 499, 7.7, 3.9, { serving: 15, cup: 15, piece: 2, bag: 28, 'small bag': 28, 'medium bag': 57, 'large bag': 85 }],
+    ['Potato sticks', [], '71205020', 522, 6.7, 3.4, { serving: 28, cup: 38, bag: 28, 'small bag': 28, 'medium bag': 57, 'large bag': 85 }],
   ],
 };

@@ -4,11 +4,12 @@ import type { PortionSize, PortionUnit } from './foodRow';
 
 /** Applied to descriptions and food names alike, so that regional spellings meet. */
 export const SYNONYMS: Record<string, string> = {
-  bean: 'three bean, five bean',
+  bean: 'three bean, 3 bean, five bean, 5 bean',
   barbecue: 'bbq, barbeque, barbecued',
+  boostplus: 'boost plus',
   breaded: 'crumbed',
   butter: 'buttered',
-  cheese: 'cheesy, four cheese, three cheese',
+  cheese: 'cheesy, four cheese, 4 cheese, three cheese',
   chicken: 'poultry',
   chilli: 'chili, chile, chillies, chilies',
   chocolate: 'choc, chocolatey, chocolaty',
@@ -39,6 +40,7 @@ export const SYNONYMS: Record<string, string> = {
   musketeer: '3 musketeers',
   nondairy: 'non dairy, dairy free',
   omelette: 'omelet',
+  peanut: 'groundnut',
   pitta: 'pita',
   powder: 'powdered',
   prawn: 'shrimp',
@@ -129,7 +131,7 @@ export const MEASURE_UNITS: [grams: number, spellings: string][] = [
 
 /** Units whose number says nothing about the amount eaten. */
 export const IGNORED_UNITS =
-  'inch, cm, am, pm, oclock, minute, min, hour, percent, mg, kcal, cal, calorie';
+  'layer, per, am, pm, oclock, minute, min, hour, percent, mg, kcal, cal, calorie';
 
 export const UNIT_WORDS: Partial<Record<PortionUnit, string>> = {
   bag: 'bag',
@@ -170,10 +172,10 @@ export const UNIT_WORDS: Partial<Record<PortionUnit, string>> = {
 };
 
 export const SIZE_WORDS: Record<PortionSize, string> = {
-  mini: 'mini, miniature, tiny, bite size, bite sized, fun size, fun sized',
+  mini: 'mini, miniature, tiny, personal, bite size, bite sized, cocktail size, fun size, fun sized',
   small: 'small, little, side, thin, kids, snack size',
   medium: 'medium',
-  large: 'large, big, huge, jumbo, thick, king size, venti',
+  large: 'large, big, huge, jumbo, extra large, thick, king size, venti',
 };
 
 /** How a phrase relates to the one before it. */
@@ -182,13 +184,15 @@ export const CONNECTORS = {
   with: `with, w, on, in, over, from, topped with, covered in, covered with, served with, served on,
     smothered in, tossed in, tucked into, nestled in, coated in, cooked in, cooked with`,
   ingredient: `made with, made from, made of, filled with, stuffed with, loaded with, packed with,
-    prepared with, crafted with, crafted from, containing, including, featuring, consisting of,
-    bursting with, infused with, enriched with, complete with, rich in, combining, that combines, that included,
+    prepared with, prepared from, blended with, mixed with, combined with, seasoned with, flavored with,
+    flavoured with, crafted with, crafted from, containing, including, featuring, consisting of,
+    bursting with, infused with, enriched with, complete with, rich in, combining, that combines, that combined, which combines, that included,
     which included, that includes`,
   without: `no, not, without, minus, sans, hold the, skipped, skip, except, instead of, free of,
     other than, didnt eat, didnt have, doesnt include, left the`,
   alternative: 'or, known as, specifically',
-  separate: `i, we, had, ate, for, to, as, at, by, during, which, that, while, then, but, also, after,
+  remark: 'which, that, to, its',
+  separate: `i, we, had, ate, for, as, at, by, during, while, then, but, also, after,
     before, alongside, along with, paired with, together with, washed down with, down with,
     consisted of, included, featured, was, were, is`,
 } as const;
@@ -216,7 +220,7 @@ export const FILLER_WORDS =
   sweetened sweetness takeaway takeout tangy taste tasty tender the their them there these they thing this
   those time toasted today together tonight too took top total treat treated type unsalted unsweetened up
   usual variety various very vibrant warm warmed wash washed weighing well went what when whole wholesome
-  wonderful wonderfully work x yesterday yummy zesty accompaniment bakery boost bring calcium chewy cool cooling creaminess crafted
+  wonderful wonderfully work x yesterday yummy zesty dia diameter long covered dessert down filled topped accompaniment bakery boost bring calcium chewy cool cooling creaminess crafted
   creating dove duo either every experience feast freshness fruity garnished giant goodness hit hydrating
   including invigorating irresistible lean mouthwatering natural nourishing offered offering perfected
   provided providing quench refreshed richness right spot substantial texture thirst through unique
@@ -235,3 +239,23 @@ export const IDIOMS: [pattern: RegExp, replacement: string][] = [
     'fried egg, bacon, sausage, baked beans, toast',
   ],
 ];
+
+/** A food word before one of these qualifies another food: "chocolate-covered", "orange drink". */
+export const QUALIFIER_SUFFIXES = [
+  'based',
+  'beverage',
+  'covered',
+  'drink',
+  'filled',
+  'flavoured',
+  'glazed',
+  'stuffed',
+  'topped',
+];
+
+/** A food word before one of these describes a taste or an occasion: "a sugar rush", "a nutty twist". */
+export const DESCRIPTIVE_NOUNS =
+  `aroma based boost combination combo craving delight duo experience finish
+  fix flavor flavour goodness hit indulgence kick lover note rush sweetness taste texture touch twist`.split(
+    /\s+/,
+  );

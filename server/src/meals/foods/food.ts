@@ -1,5 +1,6 @@
 import { roundTo, type FoodItem, type FoodPortion } from '@evenweek/domain';
 
+import { LIQUID_GROUPS } from '../../../content/foods/foodGroups';
 import {
   PORTION_UNITS,
   type FoodGroup,
@@ -37,6 +38,10 @@ const OFFERED_PORTION_KEYS: PortionKey[] = [
   'small',
   'large',
 ];
+
+export function isLiquid(food: Food): boolean {
+  return food.group !== null && LIQUID_GROUPS.includes(food.group);
+}
 
 function formatPortionLabel(key: PortionKey): string {
   return key === 'each' ? 'whole' : key;

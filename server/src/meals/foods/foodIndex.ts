@@ -3,8 +3,8 @@ import { createRequire } from 'node:module';
 import { listEverydayFoodNames } from './everydayFoods';
 import type { Food, FoodName } from './food';
 import { listUsdaFoodNames } from './usdaFoods';
-import { FLAVOUR_WORDS, INCLUDED_PARTS } from '../../../content/foods/foodGroups';
-import { listTerms } from '../text/tokenize';
+import { CLASS_NOUNS, FLAVOUR_WORDS, INCLUDED_PARTS } from '../../../content/foods/foodGroups';
+import { isContentWord, listTerms, type Token } from '../text/tokenize';
 
 export interface FoodIndex {
   /** Everyday foods first, then the USDA long tail. */
@@ -15,6 +15,7 @@ export interface FoodIndex {
   /** The terms of everyday names, with the number of names that use each. */
   everydayTermCounts: Map<string, number>;
   includedPartsByGroup: Map<string | null, Set<string>>;
+  classNounsByGroup: Map<string | null, Set<string>>;
   flavoursByGroup: Map<string | null, Set<string>>;
   /** Food terms and common English words: the words that are not misspellings. */
   knownTerms: Set<string>;
@@ -61,12 +62,20 @@ function buildFoodIndex(): FoodIndex {
     everydayFoodsByName: new Map(everydayNames.map(({ food }) => [food.name, food])),
     everydayTermCounts,
     includedPartsByGroup: indexTermsByGroup(INCLUDED_PARTS),
+    classNounsByGroup: indexTermsByGroup(CLASS_NOUNS),
     flavoursByGroup: indexTermsByGroup(FLAVOUR_WORDS),
     knownTerms: new Set([
       ...readEnglishWords(),
       ...names.flatMap(({ terms, descriptors }) => [...terms, ...descriptors]),
     ]),
   };
+}
+
+/** False for filler, and for ordinary English that heads no food name: "hefty", "golden". */
+export function mayNameFood(token: Token, index: FoodIndex): boolean {
+  const { term } = token;
+  const isFoodNoun = index.everydayNamesByHeadTerm.has(term) || index.usdaNamesByHeadTerm.has(term);
+  return isContentWord(token) && (isFoodNoun || !index.knownTerms.has(term));
 }
 
 let foodIndex: FoodIndex | undefined;

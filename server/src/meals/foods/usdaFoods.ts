@@ -85,7 +85,10 @@ function createFoodNames(food: Food, usdaGroup: string): FoodName[] {
     allTerms.some((term) => UNPREPARED_TERMS.includes(term)) ||
     (COOKED_FOOD_GROUPS.includes(usdaGroup) && allTerms.includes('raw'));
 
-  const nameSegments = hasClass && segments.length > 1 ? segments.slice(1, 3) : [firstSegment];
+  const nameSegments =
+    hasClass && segments.length > 1
+      ? segments.slice(1, 3).filter((segment, index) => index === 0 || BRAND_PATTERN.test(segment))
+      : [firstSegment];
   return nameSegments.flatMap((segment) => {
     const tokens = tokenizeSegment(segment.replace(MAKER_PATTERN, ''));
     const terms = selectNameTerms(tokens);

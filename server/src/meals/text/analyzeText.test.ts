@@ -46,12 +46,25 @@ describe('amounts', () => {
     ['a burrito, ate half', 110],
     ['3 egg omelette', 180],
     ['150 chicken', 150],
+    ['2-3 eggs', 125],
+    ['1-1/2 cups of rice', 237],
+    ['a 6" turkey sub', 160],
+    ['two 8 inch tortillas', 90],
+    ['a 90/10 beef patty', 85],
+    ['a slice of 7 layer cake', 175],
+    ['an order of 4 chicken tenders', 200],
+    ['a large fries', 180],
+    ['toast at 8', 25],
   ])('reads "%s" as %d g', (text, expectedGrams) => {
     expect(listGrams(text)).toEqual([expectedGrams]);
   });
 
   it('gives each of several foods its own trailing weight', () => {
     expect(listGrams('chicken 150g rice 100g')).toEqual([150, 100]);
+  });
+
+  it('divides the weight of a mixture among its foods', () => {
+    expect(listGrams('490 g of prawns and noodles')).toEqual([170, 320]);
   });
 
   it('assumes a splash of milk in coffee', () => {
@@ -90,6 +103,14 @@ describe('foods', () => {
     ['greek yoghurt', ['Greek yogurt']],
     ['For breakfast I had a sandwich', ['Sandwich']],
     ['a crisp apple', ['Apple']],
+    ['a chicken and mushroom pie', ['Chicken pie']],
+    ['30 g whey made with milk', ['Whey protein powder', 'Milk']],
+    ['a cookie for a sugar rush', ['Cookie']],
+    ['a mocha, a lovely hot coffee', ['Mocha']],
+    ['a beer, a coffee', ['Beer', 'Coffee']],
+    ['tuna fish', ['Tuna']],
+    ['chicken or turkey soup', ['Chicken soup']],
+    ['a smoothie made with 200 ml milk and a banana', ['Milk', 'Banana']],
   ])('finds in "%s" %j', (text, expectedNames) => {
     expect(listNames(text)).toEqual(expectedNames);
   });

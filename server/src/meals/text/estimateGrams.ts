@@ -1,7 +1,6 @@
 import type { Quantity } from './splitPhrases';
-import { LIQUID_GROUPS } from '../../../content/foods/foodGroups';
 import type { PortionSize, PortionUnit } from '../../../content/foods/foodRow';
-import type { Food } from '../foods/food';
+import { isLiquid, type Food } from '../foods/food';
 
 const SIZE_FACTORS: Record<PortionSize, number> = { mini: 0.4, small: 0.7, medium: 1, large: 1.4 };
 
@@ -22,7 +21,6 @@ const FIXED_GRAMS: Partial<Record<PortionUnit, number>> = {
   pinch: 0.5,
   leaf: 5,
   pat: 7,
-  square: 10,
   bite: 15,
   sip: 20,
   splash: 30,
@@ -38,10 +36,6 @@ const MAX_SLICE_GRAMS = 30;
 const MAX_COUNTED_GRAMS = 2500;
 const MIN_BARE_WEIGHT_GRAMS = 30;
 
-function isLiquid(food: Food): boolean {
-  return food.group !== null && LIQUID_GROUPS.includes(food.group);
-}
-
 function getCupGrams(food: Food): number {
   const { cup, tbsp } = food.portions;
   if (cup !== undefined) return cup;
@@ -56,7 +50,9 @@ function getUnitGrams(food: Food, unit: PortionUnit): number {
     portions[unit] ?? FIXED_GRAMS[unit] ?? (isLiquid(food) ? LIQUID_GRAMS[unit] : undefined);
   if (knownGrams !== undefined) return knownGrams;
   if (cupFraction !== undefined) return cupFraction * getCupGrams(food);
+  if (unit === 'square') return getUnitGrams(food, 'piece');
   if (unit === 'slice') return portions.piece ?? getSliceGrams(food);
+  if (unit === 'piece' && portions.each === portions.serving) return portions.serving;
   if (unit === 'piece')
     return portions.slice ?? Math.min(portions.each ?? Infinity, portions.serving);
   if (unit === 'bag') return portions.packet ?? portions.serving;
@@ -75,9 +71,10 @@ function getItemGrams(food: Food, { unit, size }: Quantity): number {
   const sizeFactor = size ? SIZE_FACTORS[size] : 1;
   const sizeGrams = size && portions[size];
   if (!unit) return sizeGrams ?? (portions.each ?? portions.serving) * sizeFactor;
-  // The sizes of a food that is not counted are those of its servings and cups.
-  const isServingSize = portions.each === undefined && (unit === 'serving' || unit === 'cup');
-  if (sizeGrams !== undefined && isServingSize) return sizeGrams;
+  // A size is that of a serving or cup for fries or coffee, but that of one item for crackers.
+  const isServingUnit = unit === 'serving' || (unit === 'cup' && portions.each === undefined);
+  if (isServingUnit && sizeGrams !== undefined && sizeGrams > portions.serving / 2)
+    return sizeGrams;
   const sizedUnitGrams = size && portions[`${size} ${unit === 'piece' ? 'slice' : unit}`];
   return sizedUnitGrams ?? getUnitGrams(food, unit) * sizeFactor;
 }

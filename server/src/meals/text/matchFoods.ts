@@ -2,8 +2,9 @@ import { sumBy } from '@evenweek/domain';
 
 import { hasAmount, type Phrase } from './splitPhrases';
 import { isContentWord, isFiller, type Token } from './tokenize';
-import type { FoodName } from '../foods/food';
-import type { FoodIndex } from '../foods/foodIndex';
+import { QUALIFIER_SUFFIXES } from '../../../content/foods/vocabulary';
+import { isLiquid, type FoodName } from '../foods/food';
+import { mayNameFood, type FoodIndex } from '../foods/foodIndex';
 
 /** Consecutive phrases that describe one food, or one phrase that describes none. */
 export interface Match {
@@ -20,6 +21,8 @@ const SCORES = {
   item: -0.3,
   /** The name lacks the last food noun of its phrase: "chocolate" for "chocolate cake". */
   missedHead: -1.2,
+  /** Prefers the specific food in "tuna fish". */
+  classNoun: 0.95,
   /** Separates "chicken salad" from "salad with chicken". */
   missedConnector: -0.1,
   /** A qualifier follows the noun, which separates "milk chocolate" from "chocolate milk". */
@@ -48,6 +51,10 @@ function isIncludedPart(term: string, name: FoodName, index: FoodIndex): boolean
   return index.includedPartsByGroup.get(name.food.group)?.has(term) ?? false;
 }
 
+function isClassNoun(term: string, name: FoodName, index: FoodIndex): boolean {
+  return index.classNounsByGroup.get(name.food.group)?.has(term) ?? false;
+}
+
 export function isFlavour(term: string, name: FoodName, index: FoodIndex): boolean {
   return index.flavoursByGroup.get(name.food.group)?.has(term) ?? false;
 }
@@ -57,7 +64,8 @@ export function isIncluded(term: string, name: FoodName, index: FoodIndex): bool
   return (
     name.terms.includes(term) ||
     name.descriptors.includes(term) ||
-    isIncludedPart(term, name, index)
+    isIncludedPart(term, name, index) ||
+    isClassNoun(term, name, index)
   );
 }
 
@@ -74,8 +82,14 @@ function getHeadNoun(phrase: Phrase, index: FoodIndex): string | undefined {
 function scoreHeadPhrase(phrase: Phrase, name: FoodName, index: FoodIndex): number {
   const terms = phrase.words.map(({ term }) => term);
   const headNoun = getHeadNoun(phrase, index);
+  const followingTerms = terms.slice(terms.lastIndexOf(name.headTerm) + 1);
+  const isQualifier = QUALIFIER_SUFFIXES.includes(followingTerms[0] ?? '') && !isLiquid(name.food);
+  const classNouns = followingTerms.filter(
+    (term) => !name.terms.includes(term) && isClassNoun(term, name, index),
+  );
   const hasHeadNoun =
     headNoun === undefined ||
+    classNouns.includes(headNoun) ||
     name.terms.includes(headNoun) ||
     name.descriptors.includes(headNoun) ||
     (name.terms.length > 1 && isFlavour(headNoun, name, index));
@@ -85,12 +99,14 @@ function scoreHeadPhrase(phrase: Phrase, name: FoodName, index: FoodIndex): numb
     name.terms.some((term) => terms.indexOf(term) > terms.lastIndexOf(name.headTerm));
   const lacksConnector = name.hasConnector && name.terms.every((term) => terms.includes(term));
   const partCount = terms.filter(
-    (term) => !name.terms.includes(term) && isIncludedPart(term, name, index),
+    (term) =>
+      !name.terms.includes(term) && !classNouns.includes(term) && isIncludedPart(term, name, index),
   ).length;
   return (
     partCount * SCORES.part +
     (hasAdjacentQualifier ? SCORES.adjacentQualifier : 0) +
-    (hasHeadNoun ? 0 : SCORES.missedHead) +
+    (hasHeadNoun && !isQualifier ? 0 : SCORES.missedHead) +
+    classNouns.length * SCORES.classNoun +
     (lacksConnector ? SCORES.missedConnector : 0) +
     (isReordered ? SCORES.reordered : 0)
   );
@@ -136,7 +152,9 @@ function scoreName(
 ): number {
   const headPhrase = phrases.find(({ words }) => words.some(({ term }) => term === name.headTerm));
   if (!headPhrase) return -Infinity;
-  const canSpanPhrases = name.hasConnector || getHeadNoun(headPhrase, index) === name.headTerm;
+  const headNoun = getHeadNoun(headPhrase, index) ?? '';
+  const canSpanPhrases =
+    name.hasConnector || headNoun === name.headTerm || isClassNoun(headNoun, name, index);
   if (phrases.length > 1 && !canSpanPhrases) return -Infinity;
 
   const headIndex = phrases.indexOf(headPhrase);
@@ -199,10 +217,11 @@ function isExcluded({ link }: Phrase): boolean {
   return link === 'without' || link === 'alternative';
 }
 
-function canJoinPrevious(phrase: Phrase): boolean {
+function canJoinPrevious(phrase: Phrase, index: FoodIndex): boolean {
   const { link, quantity } = phrase;
   if (hasAmount(quantity)) return false;
-  if (link === 'separate') return !phrase.words.some(isContentWord);
+  if (link === 'separate' || link === 'remark')
+    return !phrase.words.some((token) => mayNameFood(token, index));
   return link === 'with' || link === 'ingredient' || !quantity.hasArticle;
 }
 
@@ -222,7 +241,8 @@ export function matchFoods(phrases: Phrase[], index: FoodIndex): Match[] {
     const candidates = [matchSinglePhrase(phrase, index)];
     for (let length = 2; length <= Math.min(MAX_JOINED_PHRASE_COUNT, lastIndex + 1); length += 1) {
       const run = phrases.slice(lastIndex + 1 - length, lastIndex + 1);
-      if (!run.slice(1).every(canJoinPrevious) || run.some(isExcluded)) break;
+      if (!run.slice(1).every((next) => canJoinPrevious(next, index)) || run.some(isExcluded))
+        break;
       candidates.push(findEverydayMatch(run, index));
     }
     const extendedPartitions = candidates.map((match) => {

@@ -4,13 +4,18 @@ import type { FoodName } from '../foods/food';
 const OMELETTE_GRAMS_PER_EGG = 60;
 const UNCOUNTED_PLURAL_COUNT = 2;
 
+function getHeadText({ words }: Phrase, { headTerm }: FoodName): string {
+  return words.find(({ term }) => term === headTerm)?.text.toLowerCase() ?? '';
+}
+
 /** "Eggs" with no number is more than one, although the usual serving is one egg. */
-function isUncountedPlural({ words, quantity }: Phrase, { food, headTerm }: FoodName): boolean {
-  const headText = words.find(({ term }) => term === headTerm)?.text.toLowerCase();
+function isUncountedPlural(phrase: Phrase, name: FoodName): boolean {
+  const { quantity } = phrase;
+  const { food, headTerm } = name;
   return (
     !hasAmount(quantity) &&
     !quantity.hasArticle &&
-    headText === `${headTerm}s` &&
+    getHeadText(phrase, name) === `${headTerm}s` &&
     !food.name.endsWith('s') &&
     food.portions.each === food.portions.serving
   );
@@ -27,11 +32,19 @@ export function resolveQuantity(phrase: Phrase, name: FoodName): Quantity {
   const units = words.flatMap((token) =>
     token.kind === 'unit' && !name.terms.includes(token.term) ? token.unit : [],
   );
+  // "A large fries" is a serving, not one fry.
+  const isPluralServing =
+    quantity.count === undefined &&
+    (quantity.hasArticle || quantity.size) &&
+    /[^su]s$/.test(getHeadText(phrase, name));
   const isSizeInName = words.some(({ kind, term }) => kind === 'size' && name.terms.includes(term));
   return {
     ...quantity,
     count: isUncountedPlural(phrase, name) ? UNCOUNTED_PLURAL_COUNT : quantity.count,
-    unit: units.find((unit) => unit === quantity.unit) ?? units.at(-1),
+    unit:
+      units.find((unit) => unit === quantity.unit) ??
+      units.at(-1) ??
+      (isPluralServing ? 'serving' : undefined),
     size: isSizeInName ? undefined : quantity.size,
   };
 }

@@ -15,6 +15,8 @@ export interface Phrase {
   link: Link;
   quantity: Quantity;
   words: Token[];
+  /** True after "and", even where `link` is inherited from the start of the list. */
+  followsAnd?: boolean;
 }
 
 /** Returns whether the text gives an amount, beyond an article or a size. */
@@ -72,7 +74,7 @@ class PhraseReader {
 
   constructor(
     private readonly tokens: readonly Token[],
-    private readonly isFoodTerm: (term: string) => boolean,
+    private readonly mayNameFood: (token: Token) => boolean,
   ) {}
 
   readPhrases(): Phrase[] {
@@ -97,12 +99,8 @@ class PhraseReader {
     return 1;
   }
 
-  /** An unknown word after an amount is taken for a food; before one, for an adjective. */
   private hasFood(): boolean {
-    const { words, quantity } = this.phrase;
-    return words.some(
-      (token) => isContentWord(token) && (hasAmount(quantity) || this.isFoodTerm(token.term)),
-    );
+    return this.phrase.words.some(this.mayNameFood);
   }
 
   private startPhrase(link: Link): void {
@@ -126,9 +124,12 @@ class PhraseReader {
     // The comma in "a cup of hot, sweet tea" separates adjectives.
     const awaitsFood =
       words.length > 0 &&
-      !words.some(isContentWord) &&
+      !this.hasFood() &&
       (quantity.hasArticle || words.some(({ term }) => term === 'of'));
-    if (link !== 'comma' || !awaitsFood) this.startPhrase(link);
+    // In "a 300 g dish made with beef", the weight is that of what follows.
+    const awaitsIngredient =
+      link === 'ingredient' && !this.hasFood() && quantity.grams !== undefined;
+    if (!awaitsIngredient && !(link === 'comma' && awaitsFood)) this.startPhrase(link);
   }
 
   private readArticle(): void {
@@ -178,6 +179,11 @@ class PhraseReader {
       return length + 1;
     }
     if (this.hasTrailingAmount && nextToken?.kind === 'unit') quantity.unit = nextToken.unit;
+    // In "an order of 4 wings", the number counts wings.
+    if (this.tokens[index - 1]?.term === 'of' && nextToken?.kind !== 'unit') {
+      delete quantity.unit;
+      this.phrase.words = this.phrase.words.filter(({ kind }) => kind !== 'unit');
+    }
     quantity.count = value * (quantity.count ?? 1);
     return length;
   }
@@ -188,26 +194,39 @@ function extendLinks(phrases: readonly Phrase[]): void {
   phrases.forEach((phrase, index) => {
     const previousLink = phrases[index - 1]?.link;
     const isListed = phrase.link === 'list' || phrase.link === 'comma';
-    if (phrase.link === 'alternative' && previousLink === 'without') phrase.link = 'without';
+    phrase.followsAnd = phrase.link === 'list';
     if (!isListed || hasAmount(phrase.quantity) || phrase.quantity.hasArticle) return;
     if (previousLink === 'with' || previousLink === 'ingredient') phrase.link = previousLink;
   });
 }
 
-/** In "chicken or turkey soup", only "turkey" is the alternative; "soup" belongs to both. */
-function shareWordsOfAlternatives(phrases: readonly Phrase[]): void {
-  phrases.forEach((phrase, index) => {
-    if (phrase.link === 'alternative' && !phrase.quantity.hasArticle)
-      phrases[index - 1]?.words.push(...phrase.words.splice(1));
-  });
+/**
+ * Keeps the first of two alternatives, and moves the second to the end, where it is reported. In
+ * "chicken or turkey soup" only "turkey" is the alternative, and "soup" belongs to both.
+ */
+function moveAlternatives(phrases: readonly Phrase[]): Phrase[] {
+  const keptPhrases: Phrase[] = [];
+  const alternatives: Phrase[] = [];
+  for (const phrase of phrases) {
+    const previous = keptPhrases.at(-1);
+    if (phrase.link === 'alternative' && previous?.link === 'without') phrase.link = 'without';
+    if (phrase.link !== 'alternative' || !previous) {
+      keptPhrases.push(phrase);
+      continue;
+    }
+    const previousTerms = previous.words.map(({ term }) => term);
+    const sharedWords = phrase.quantity.hasArticle ? [] : phrase.words.splice(1);
+    previous.words.push(...sharedWords.filter(({ term }) => !previousTerms.includes(term)));
+    alternatives.push({ ...phrase, quantity: {} });
+  }
+  return [...keptPhrases, ...alternatives];
 }
 
 export function splitPhrases(
   tokens: readonly Token[],
-  isFoodTerm: (term: string) => boolean,
+  mayNameFood: (token: Token) => boolean,
 ): Phrase[] {
-  const phrases = new PhraseReader(tokens, isFoodTerm).readPhrases();
+  const phrases = moveAlternatives(new PhraseReader(tokens, mayNameFood).readPhrases());
   extendLinks(phrases);
-  shareWordsOfAlternatives(phrases);
   return phrases;
 }

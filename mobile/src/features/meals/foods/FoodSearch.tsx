@@ -4,8 +4,8 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { Fragment, useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Fragment, useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import { isConnectionError, useApi } from '@/api/client';
 import { Button, Column, Divider, EmptyState, LoadingState, TextBox } from '@/design';
@@ -13,6 +13,8 @@ import { Button, Column, Divider, EmptyState, LoadingState, TextBox } from '@/de
 import { MealRow } from '../MealRow';
 
 const TYPING_PAUSE_MS = 250;
+/** A sheet dismisses the keyboard as it opens, so the input waits until it is open. */
+const FOCUS_DELAY_MS = 400;
 const MIN_QUERY_LENGTH = 2;
 
 interface FoodSearchProps {
@@ -97,6 +99,13 @@ export function FoodSearch({
 }: FoodSearchProps): ReactNode {
   const [text, setText] = useState(initialQuery.slice(0, MAX_NAME_LENGTH));
   const query = useDebouncedText(text.trim());
+  const inputRef = useRef<TextInput>(null);
+
+  useEffect(() => {
+    const timer = setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <>
       <TextBox
@@ -105,7 +114,7 @@ export function FoodSearch({
         value={text}
         onChangeText={setText}
         maxLength={MAX_NAME_LENGTH}
-        autoFocus
+        ref={inputRef}
         autoCorrect={false}
         selectTextOnFocus
         enterKeyHint="search"

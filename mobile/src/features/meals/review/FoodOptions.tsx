@@ -69,17 +69,19 @@ function PortionPicker({
           onPress={() => applyPortion(portion, (Math.floor(stepCount) + 1) * PORTION_STEP)}
         />
       </Row>
-      <Row isWrapping role="radiogroup" aria-label="Portion">
-        {portions.map((option) => (
-          <Chip
-            key={option.label}
-            role="radio"
-            label={`1 ${option.label} · ${formatNumber(option.grams, 1)} g`}
-            isSelected={option.label === portion.label}
-            onPress={() => applyPortion(option, 1)}
-          />
-        ))}
-      </Row>
+      {portions.length > 1 && (
+        <Row isWrapping role="radiogroup" aria-label="Portion">
+          {portions.map((option) => (
+            <Chip
+              key={option.label}
+              role="radio"
+              label={`1 ${option.label} · ${formatNumber(option.grams, 1)} g`}
+              isSelected={option.label === portion.label}
+              onPress={() => applyPortion(option, 1)}
+            />
+          ))}
+        </Row>
+      )}
     </>
   );
 }
