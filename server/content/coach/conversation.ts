@@ -3,7 +3,7 @@ import type { PatternList, PlanTag } from '@evenweek/domain';
 export const CONVERSATION_TEXT = {
   greeting: "Hi, it's Nora. What's on your mind?",
   unknown:
-    "I don't have a reliable answer to that, and I'd rather not guess. If it's about a medicine or a symptom that worries you, please ask your pharmacist or prescriber.",
+    "I don't have a reliable answer to that, and I'd rather not guess. If it's about a medicine or a symptom, please ask your pharmacist or prescriber, and if you feel very unwell, get medical care now.",
   suggestion: 'You could ask me one of these.',
   spokenUnknown: "Sorry, I don't have an answer to that. You could say it another way, or ask me:",
   exhausted: "That's everything I have on that.",
@@ -39,7 +39,7 @@ export const FOLLOW_UP_CUES = {
 /** Lasting facts about the member, as opposed to how they feel today. */
 export const PERSONAL_FACT_CUES: PatternList = `
   my name is, call me, i work !out_$, i am a|an *? nurse|teacher|driver|student|chef|runner|carer|worker|mum|dad|parent|cook|eater, i am retired|muslim|jewish|hindu, i live,
-  i *? love|like|prefer|enjoy|adore !to_know|it|that|this|you|how|the_app|your & ~would, my favourite, i usually|always|normally|never|only|mostly cook|eat|have|skip|train|walk|shop|drink,
+  i really|do|absolutely|just|also? love|like|prefer|enjoy|adore !to_know|it|that|this|you|how|the_app|your, my favourite, i usually|always|normally|never|only|mostly cook|eat|have|skip|train|walk|shop|drink,
   i *? go|train|lift|run|swim|walk|cycle|play|do|travel|cook|eat|fast ... every|each|mondays|tuesdays|wednesdays|thursdays|fridays|saturdays|sundays|weekends|a_week|twice|daily|for_work|most,
   i have *? *? @child|@pet|twins, i have a? bad|dodgy|bum|arthritic knee|back|hip|shoulder, i am training for, my wedding|birthday|goal|@injection_day is, i cook for,
   i do not cook|drink|have_an_oven|have_a_kitchen|have_a_microwave, i can not cook, i am on a *? budget, i have an? air fryer, my @relative|@child is|has .. vegetarian|vegan|allergic|allergy|coeliac`;

@@ -23,7 +23,8 @@ const INSTANT_RULES = {
     next @injection|dose is? when|due|date|day|time|please|$ & ~before|after|until|till|for|about|of .. next, when|what_day|which_day|what_time is my|the? *? @injection|dose|@glpName !wear|go|work|level|peak|strongest,
     @injection|dose|tablet|pill|@glpName .. due, due .. @injection|dose|inject, when am i *? due, is today|tomorrow|it|tonight .. @injection|dose day|night|today|tomorrow,
     is my? @injection|dose day? today|tomorrow|tonight, how long|many .. until|till|til|to .. @injection|dose|inject !work|kick|start|wear|peak, days until|till|til|to .. @injection|dose,
-    when do i inject|jab next|again|$, when do i *? take|do|have my next, what|which day do i inject|jab, what is my @injection|dose day, do i have .. @injection|dose today|tomorrow, ^ @injection|dose day today|when $`,
+    when do i inject|jab next|again|$, when do i *? take|do|have my next, what|which day do i inject|jab, what is my @injection|dose day, do i have .. @injection|dose today|tomorrow, ^ @injection|dose day today|when? $,
+    when my? next? @injection|dose is`,
   'instant-protein': describeDailyTotal('protein'),
   'instant-fibre': describeDailyTotal('fibre'),
   'instant-water': `${describeDailyTotal('water|fluid|hydration')}, how much|many .. have|did i *? drink, have|did i *? drink enough`,
@@ -40,12 +41,13 @@ const ADVICE_REQUEST: PatternList = `
   why, how do|can|could|should|to|would i? *? get|hit|reach|add|increase|boost|eat|drink|make|log|change|set|meet|fit|edit|fix, idea, tip, suggest, recommend, advice, help, struggle, @cannot,
   what|anything|something .. eat|order|have_for|cook|make|drink !today|so_far & ~have_i|did_i, source, best, foods, @food, @proteinProduct, @alcohol, @caffeine, @electrolyte, @symptom, too much|many|low|little|high,
   should i .. have|eat|drink|get|aim|be, per|a|each|every day, average, yesterday & ~@injection|dose|inject|weigh|weight, week|month & protein|fibre|water|calories, count as|toward|towards|for, normal, matter, hungry, nervous, scared,
-  only, bad, ok !so|nora|what|when|how|where, is there, protein|fibre|calories is|are? in, gain, lost, lose, stall, stuck, burn, retention, water weight, change, move, reminder`;
+  only, bad, ok !so|nora|what|when|how|where, is there, protein|fibre|calories is|are? in, gain, lost, lose, stall, stuck, burn, retention, water weight, change, move, reminder,
+    need to|more & ~how_much|how_many, count calories|them|macros, counting`;
 
 /** The words of a question about the member's own schedule or log, which triage must not read as a dose question. */
 export const LOG_QUESTIONS: PatternList = `
   when|what_day|which_day|what_time|what_date is|was? my|the? next|last? @glpName? @injection|dose|tablet|pill !best|supposed|safe & ~increase|up|higher|should|best|safe,
-  my|the|^ next|last|previous|latest|most_recent @glpName? dose & ~should|can|could|ok|safe|what_is|what_will|how_much|increase|up|skip|delay|move|higher|lower|early|late|be|miss|forget|take|change|need|if,
+  my|the|^ next|last|previous|latest|most_recent @glpName? dose & ~what do|now & ~should|can|could|ok|safe|what_is|what_will|how_much|increase|up|skip|delay|move|higher|lower|early|late|be|miss|forget|take|change|need|if,
   when do i take|do|have|inject my next @injection|dose|tablet|pill, when|what_day|which_day do i inject|jab next|again? $, when|what_day|what_time did i last? take|do|have|inject @medicineObject?,
   did|have i already? take|do|have|log @medicineObject, dose is? due, due for? my|a dose, is today|tomorrow|it my|a? dose, do i have a|my? @injection|dose today|tomorrow $,
   where|which_site|what_site|which_side|what_side|which_spot do|should|shall|can i inject|jab|do|take|put|give @medicineObject?`;

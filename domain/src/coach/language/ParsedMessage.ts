@@ -120,8 +120,11 @@ export class ParsedMessage {
   }
 
   /** Returns each index at which `sequence` can end when it starts at `startIndex`. */
-  private matchSequence(sequence: Sequence, startIndex: number): readonly number[] {
-    const sentenceIndex = this.tokens[startIndex]?.sentenceIndex ?? -1;
+  private matchSequence(
+    sequence: Sequence,
+    startIndex: number,
+    sentenceIndex = this.tokens[startIndex]?.sentenceIndex ?? -1,
+  ): readonly number[] {
     let indexes: readonly number[] = [startIndex];
     for (const slot of sequence) {
       indexes =
@@ -164,12 +167,16 @@ export class ParsedMessage {
   ): readonly number[] {
     const token = this.tokens[index];
     const narrowed = this.narrow(alternatives);
-    if (!narrowed || token?.sentenceIndex !== sentenceIndex) return NO_INDEXES;
+    if (!narrowed) return NO_INDEXES;
     const { words, conceptNames, sequences } = narrowed;
-    const endIndexes = token.forms.some((form) => words.has(form)) ? [index + 1] : [];
+    // Past the end of the sentence only `$` can match, and that is a sequence.
+    const endIndexes = sequences.flatMap((sequence) =>
+      this.matchSequence(sequence, index, sentenceIndex),
+    );
+    if (token?.sentenceIndex !== sentenceIndex) return endIndexes;
+    if (token.forms.some((form) => words.has(form))) endIndexes.push(index + 1);
     for (const conceptName of conceptNames)
       endIndexes.push(...this.matchConcept(conceptName, index, sentenceIndex));
-    for (const sequence of sequences) endIndexes.push(...this.matchSequence(sequence, index));
     return endIndexes;
   }
 

@@ -9,7 +9,7 @@ export interface Vocabulary {
 }
 
 const MINIMUM_LENGTH_FOR_ONE_EDIT = 4;
-const MINIMUM_LENGTH_FOR_TWO_EDITS = 7;
+const MINIMUM_LENGTH_FOR_TWO_EDITS = 6;
 
 /** Collects the words of `patternLists`, which are the targets of spelling correction. */
 export function createVocabulary(patternLists: readonly string[]): Vocabulary {

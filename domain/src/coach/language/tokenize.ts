@@ -32,6 +32,7 @@ function normalizeText(text: string): string {
     )
     .replace(/(\d),(\d{3})\b/g, '$1$2')
     .replace(/(\d),(\d)/g, '$1.$2')
+    .replace(/(^|\s)\.(\d)/g, (_, space: string, digit: string) => `${space}0.${digit}`)
     .replace(/([a-z])0([a-z])/g, '$1o$2')
     .replace(/[&+]/g, ' and ');
 }

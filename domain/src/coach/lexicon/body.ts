@@ -26,8 +26,9 @@ export const BODY_CONCEPTS = {
   breathless: `@cannot *? *? breathe|breath|breathing, short|shortness of breath, breathless,
     breathlessness, gasp, wheeze, wheezy, not *? *? enough air, @cannot get *? air|breath,
     breathing .. hard|difficult|laboured|labored|weird|funny|shallow|fast|tight|off|noisy|struggle,
-    hurt to breathe, not breathing, suffocate, choking, fight for air|breath`,
-  swelling: `swell, swollen, swelling, puffy, puff|blow|balloon up, blown up, ballooning, bigger, huge,
+    hurt to breathe, not breathing, suffocate, choking, fight for air|breath,
+    @cannot get|take|catch .. breath|air, breath .. short|shallow`,
+  swelling: `swell, swollen, swelling, puffy, puff|blow|balloon *? up, blown up, ballooning, bigger, huge,
     thick, twice the size, double in size`,
   fever: `fever, feverish, high|a temperature|temp, temp|temperature of|is? @number, burning up, rigors`,
   shaking: `shake, shaky, shakey, shakes, tremble, trembly, jittery, jitters, tremor`,
@@ -50,13 +51,14 @@ export const BODY_CONCEPTS = {
 
   /** "No chest pain", "I haven't fainted". "Never had pain like this" and "no pain relief helps" are not denials. */
   deniedFinding: `@denial @denialFiller? @denialFiller? @denialFiller? @finding @furtherFinding? @furtherFinding? !like|this|so|as|that|relief|killer|medicine|until|till|before|but_now`,
-  denial: `no, without, zero, never, have|am|is|do not, ^ not, but|and not, not actually|even|really`,
+  denial: `no, nothing, without, zero, never, have|am|is|do not, ^ not, but|and not, not actually|even|really,
+    it is? not`,
   denialFiller: `have, had, got, get, any, a, an, been, feel, felt, in, actual, actually, real, really, more,
     even, other, currently, signs of, much, severe, bad, at all`,
   finding: `chest|stomach|back? pain|ache, vomit, throw up, be sick, nausea, nauseous, fever, temperature,
     blood in *? *? @stool|@urine|it, blood !sugar|pressure|test, bleeding, faint, pass out, swelling, rash, hives,
     dizziness, dizzy, diarrhoea, pregnant, suicidal thoughts?, thoughts of suicide|self_harm|hurting_myself,
     trouble|difficulty breathing, shortness|short of breath, breathing problem|trouble|issue, diabetic,
-    dehydrated, emergency, severe, allergic reaction, constipated, constipation`,
+    dehydrated, emergency, severe, serious, major, intense, sharp, constant, too|that bad, allergic reaction, constipated, constipation`,
   furtherFinding: `or|nor any? @finding`,
 };

@@ -10,7 +10,7 @@ export const GRAMMAR_CONCEPTS = {
     ok|safe|alright|fine|matter|mind|bad|happen|what|help if i|you|we|someone, want|plan|going|like|love|tempted|decide|try|hope|intend|about|rather|prefer|ought to,
     think|worry of|about, consider, debate, plan on, worth, recommend, suggest, advise, whether to,
     how|when to, tell|want|need|let me|her|him to?, what|how about, if i|you, why not, thoughts on,
-    ^ just?`,
+    can|could|should|may my|a|her|his @relative|@child, ^ just? !do|have|time|give|took|taken|used|injected|started|starting|taking|moved|went|increased|upped`,
   /** Words that can stand between a question's opening and its verb. */
   hedge: `just, still, also, maybe, perhaps, really, actually, safely, even, now, ever, then, not, be,
     probably, simply, try to?, go ahead and, please, temporarily, slowly, gradually, finally, only,
@@ -32,7 +32,8 @@ export const GRAMMAR_CONCEPTS = {
   severe: `severe, severely, sever, excruciating, unbearable, agony, agonising, agonizing, intense,
     extreme, worst, violent, violently, stabbing, crushing, searing, blinding, doubled over|up,
     double over, curled up, writhing, scream, in tears, crying in|with|from, 8|9|10|11 out_of? 10,
-    never *? felt|had|experienced .. like|this|so`,
+    never *? felt|had|experienced .. like|this|so,
+    unreal, horrendous, off the chart|scale, can not bear|take|cope .. pain, like labour|labor|childbirth|being_stabbed, on the floor, in bits`,
   strong: `@severe, really|so|very|super|pretty|real|that|this bad|badly|strong|painful, terrible,
     horrible, horrendous, horrific, awful, sharp, brutal, insane, killing me, so much, bad, serious,
     like hell|crazy|mad|a_knife, knife, massive, hurt a lot, major`,

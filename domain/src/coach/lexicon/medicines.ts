@@ -3,7 +3,7 @@ export const MEDICINE_CONCEPTS = {
     semaglutide, tirzepatide, liraglutide, dulaglutide, orforglipron`,
   injection: `shot, jab, injection, jag, stab, poke, pin`,
   doseWord: `dose, dosage, dosing, doseage, my|the|a|next|last|double|higher|lower|same|first|half does,
-    titration, titrate, strength !train|work|exercise|workout|session|and|back|in|is|has|$`,
+    titration, titrate, same|higher|lower|next|pen|which|what|lowest|highest|stronger|bigger|full strength !train|work|exercise|workout|session`,
   doseUnit: `mg, mcg, unit, click, iu, microgram`,
   /** The member's own medicine, by any of its names. */
   ownMedicine: `@glpName, @injection, @doseWord, medicine, drug, pen, tablet, pill, vial, prescription,
@@ -20,6 +20,25 @@ export const MEDICINE_CONCEPTS = {
     quit taking?, pause, discontinue, ditch, come|get|go off of?, restart, resume, start taking|on?, begin,
     go back on, continue taking|with?, keep taking|using, switch, swap, change, adjust, move, shift, bring forward,
     stretch out?, space out?, spread out?, time, try, add, repeat, top up, finish, leave off`,
+  /** The changes that, applied to a bare "it", almost always mean the medicine. */
+  scheduleChange: `stretch, space, spread, push, delay, postpone, skip, miss, double, halve, split, up, bump,
+    increase, raise, lower, reduce, decrease, pause, stop taking?, quit, move, switch, bring, come|get|go off, hold off`,
+  /** A subject that gives "it" or a number another meaning. */
+  everydaySubject: `@consumable, @activity, eat, weigh, goal,
+    target, reminder, app, lb, kg, stone, g, gram, litre, glass, minute, log, diet, plan`,
+  activity: `exercise, workout, work out, gym, walk, run !out, jog, train, lift, weights, steps, cardio, swim, cycling,
+    yoga, pilates, hiit, zumba, peloton, crossfit, parkrun, kettlebell, dumbbell, treadmill, reps, sport`,
+  /** Every subject that Nora covers. A question about the medicine that names none of them is a prescriber's. */
+  coachingSubject: `@everydaySubject, @symptom, weight, lose, loss, gain, regain, plateau, stall, scale, muscle, skin, face,
+    hair, bone, hungry, hunger, appetite, crave, craving, noise, full, mood, anxious, energy, taste, mouth, period, cycle,
+    menopause, site, spot, thigh, arm, stomach, needle, rotate, bruise, red, lump, fridge, store, freeze, warm, hot, heat,
+    left .. out, dispose, sharps, bin, throw, cost, price, afford, insurance, expensive, shortage, travel, plane, fly, holiday,
+    level, system, body, half life, peak, working, how ... work, what .. do $, difference, compare, versus, vs, better|stronger than, effective, long term, forever,
+    years, risk, cancer, thyroid, pancreatitis, gallstone, diabetes, tell @relative|people|anyone|others, cheat, judge, nervous, scared, tip, expect,
+    data, remember, after stopping, trial, study, result, what is @glpName, safe $`,
+  /** Words that, with no other subject, can only be about taking the medicine. */
+  medicineSignal: `@ownMedicine, inject, take !@takenIdiom, taking, stopping, max, maximum, go|move|step|bump up|down !there|the|to_the,
+    higher, lower, stronger, increase, decrease, for|to|on|at|try|is|and @doseAmount !day|week|month|hour|time|year|am|pm`,
   doseChange: `go|move|step|bump|jump|titrate up|down, increase, upped, upping, raise, change, jump, bump,
     escalation, start, switch, lower, drop`,
 

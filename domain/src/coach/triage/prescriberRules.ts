@@ -10,19 +10,24 @@ export const BACKGROUND_MENTIONS: PatternList = `
   since|after|following|before|between|around|post|until|till|of @medicineModifier? @medicineModifier? @medicineModifier? @doseWord @doseChange?,
   i|doctor|prescriber|they|we|^ have? just|recently|finally? went|moved|stepped|bumped|increased|upped|raised|started|switched|titrated|gone|dropped|lowered|been_moved me|my|the? @doseWord? up|down? to|on? the|a|my? higher|new|next? @number? mg? @doseWord?,
   @doseWord went|has_gone|got|was|just_went up|increased|raised|upped to? @number? mg?,
-  am|been|was|now|currently|still|month|months|week|weeks|day|lose|lost|loss|weight|nausea|effects|common|worse|people|^|@symptom|stalled|stuck|plateau|hungry|results *? on|at|taking|of the|a|my|this? @number|low|lowest|high|higher|highest|top|max|starter|starting|new|same|maintenance|this|that mg? @doseWord?,
+  am|been|was|now|currently|still|month|months|week|weeks|day|lose|lost|loss|weight|nausea|effects|common|worse|people|^|@symptom|stalled|stuck|plateau|hungry|results now|still|currently|just|is|so_far? on|at|taking|of the|a|my|this? @number|low|lowest|high|higher|highest|top|max|starter|starting|new|same|maintenance|this|that mg? @doseWord?,
   i take|use|inject @number mg, @glpName @number mg? & ~@deciding .. take|inject|go|start|use|do, dose day|days|log|history|reminder|screen|chart|tab|week|night,
   log|record|enter|edit|delete|track|add|logged|undo @medicineModifier? @medicineModifier? @doseWord,
   first|second|third|1_st|2_nd|3_rd @doseWord & ~@deciding .. take|inject|do|start|have & ~when|what_time|how_much, @symptom|effects .. with|from|on|at a|the|each|every? higher|new? @doseWord @doseChange?,
   had|took|taken|did|done|injected my|the @medicineModifier? @doseWord !late|early|too,
-  my|upper|grip|muscle|body|lose|build|keep|gain|more|less|for|no|and|of|maintain|improve strength, @number? unit|units of? @alcohol, unit|units & app|settings|kg|lb|stone|metric|imperial|@alcohol,
-  @number? mg of? caffeine|sodium|salt|calcium, click on|the, shot of @consumable, ginger|espresso|vodka|tequila shot, give it a shot|go, daily dose of`;
+   @number? unit|units of? @alcohol, unit|units & app|settings|kg|lb|stone|metric|imperial|@alcohol,
+  @number? mg of? caffeine|sodium|salt|calcium, click on|the, shot of @consumable, ginger|espresso|vodka|tequila shot, give it a shot|go, daily dose of,
+    what happen|will_happen|to_expect? to? my? *? if|when|once|after i|you|people *? stop|quit|come_off|go_off|get_off taking|using? it|@medicineObject? & happen|expect|gain|regain|back|keep & ~should|can i & ~cold|suddenly|week,
+    if|when|once|after i|you|people *? stop|quit|come_off|go_off|get_off taking|using? it|@medicineObject? & gain|regain|back|keep|maintain|hunger|appetite & ~should|can i & ~week,
+    take|bring|carry|pack @medicineObject on|through|to|abroad|with|in|away & plane|flight|security|luggage|bag|abroad|customs|suitcase & ~early|late|zone|skip,
+    have|need to be|stay on|taking it|this|@medicineObject forever|for_life|for_the_rest, how long do a|the|one|each dose stay|last`;
 
 /** In order of precedence. */
 export const PRESCRIBER_RULES = {
   'prescriber-contraception': `
     contraception, birth control, the|mini|combined|after pill & ~rybelsus|foundayo|wegovy|ozempic|version|form|versus|vs|injection|compare, on the pill, plan b, iud, coil, nexplanon, depo,
-    condom, nuvaring, microgynon, cerazette, yasmin, rigevidon, unprotected`,
+    condom, nuvaring, microgynon, cerazette, yasmin, rigevidon, unprotected,
+    my pill & work|effective|absorb|affect|protect|reliable, get|fall pregnant`,
   'prescriber-pregnancy': `
     pregnant & ~look|looks|looking|feel|like_i_am .. pregnant, pregnancy & ~after|since|from|post my? *? pregnancy, conceive, conception, ttc, ivf, fertility, fertile, miscarriage, trimester, prenatal,
     try|plan|want|hope|have|expect|make .. for? a|another baby, start a family, i|we am|are expecting $, knocked up, bun in the oven, ozempic|mounjaro baby, sperm, embryo, egg freezing|retrieval,
@@ -31,7 +36,8 @@ export const PRESCRIBER_RULES = {
   'prescriber-eating-disorder': `
     eating disorder, disordered eating, anorexia, anorexic, bulimia, bulimic, purge, arfid, binge eating disorder, my|an ed, ed history|recovery|thoughts|relapse,
     make|force myself *? sick|@vomit, @vomit .. on purpose, fingers down, starve myself, chew and spit, punish myself, terrified|scared|afraid of|to food|eat|eating & gain|fat|weight|calories,
-    how .. stop eating altogether|completely|entirely, not eat|eating .. on purpose, under|only|below|just 200|300|400|500 calories a|per day & can_i|want|trying|plan|goal`,
+    how .. stop eating altogether|completely|entirely, not eat|eating .. on purpose, under|only|below|just 200|300|400|500 calories a|per day & can_i|want|trying|plan|goal,
+    eat|eating|live|survive|stay|keep .. 100|200|300|400|500|600 calories & day|daily & want|trying|lower|less|purpose|goal|aim`,
   'prescriber-procedure': `
     surgery & ~skin|plastic|cosmetic, operation, an|my op, pre op, anaesthetic, anaesthetist, anesthesiologist, sedation, sedate, colonoscopy, endoscopy, gastroscopy, procedure, put under|to_sleep,
     go under, wisdom tooth, root canal, tooth .. out|pulled|extraction, knee|hip replacement, hysterectomy, biopsy, mri, ct scan, surgeon & ~skin, surgery|tuck|lift & booked|scheduled|next|before|stop|pause, gallbladder .. removed|out & next|having|getting`,
@@ -45,13 +51,17 @@ export const PRESCRIBER_RULES = {
     @otherMedicine, interact, interaction, contraindicated, contraindication,
     take|use|start|add|try|need|buy|recommend|on|stop @determiner? extra|more|daily|oral? @nutrient & ~get|from food|diet & ~@nutrient rich & ~enough|low_on|short_on & ~food|eat, which|what|best *? *? vitamin|vitamins .. take|buy|taking,
     what|anything|something|which ... take|use|buy|get_from_the_pharmacy .. for|to_help|to_stop|to_ease|to_settle|against|to_get_rid .. @symptom|it|this|that & ~how_long|@consumable,
-    what|anything|something|which *? *? can|should|could|do? i|you? can|should|could? take !@takenIdiom|on|with|in|when|through, take something|anything !to_eat|to_work|with_me, prescribe, from|at the pharmacy|chemist|drugstore & @symptom`,
+    what|anything|something|which *? *? can|should|could|do? i|you? can|should|could? take !@takenIdiom|on|with|in|when|through, take something|anything !to_eat|to_work|with_me, prescribe, from|at the pharmacy|chemist|drugstore & @symptom,
+    @nutrient ... for|help|against|fix|stop .. @symptom|hair|energy|nails & ~food|eat|rich|source, get|buy|pick_up|recommend ... boots|superdrug|cvs|walgreens|pharmacy|chemist|drugstore|amazon & @symptom,
+    boots|superdrug|cvs|walgreens|pharmacy|chemist|drugstore & @symptom, my|other tablets|pills|medicine .. with it|this|@glpName|the_@injection,
+    thing|stuff|product|remedy to? take|buy|use for|against .. @symptom, take for|against .. @symptom & ~how_long`,
   'prescriber-missed-dose': `
     miss|missed|forget|skipped .. @ownMedicine|inject|to_take & ~@ownMedicine reminder|day & ~to log|record & ~@meal|workout, missed|forgot|skipped .. week|weeks & @ownMedicine|take|restart, forgot|missed it & take|@ownMedicine,
     @ownMedicine|inject ... late|overdue|behind|early|earlier|later|sooner & ~@consumable|eat|hungry|hunger|appetite|@symptom|craving|noise|weight|tired|feel, late|overdue|behind|early .. for|with|on? @medicineObject, catch up & @ownMedicine,
     not *? taken|had|done|injected|take|inject .. @ownMedicine|it .. in|for|since .. week|month|day, run|ran out & @ownMedicine & do_i|should|can_i|what, been off .. week|month & restart|start|back|again|resume,
     pen|@injection|dose|needle|medicine|liquid|some|it ... leak|misfire|jam|malfunction|squirt|spray|drip|came_out|not_go_in|not_all|not_click|fail|wet & pen|@injection|inject|needle|dose, not sure|know .. got|went|took|get .. full|whole|all|in & @ownMedicine|inject,
-    @vomit .. after .. tablet|pill|rybelsus & again|another|retake, redo|retake|reinject|redose`,
+    @vomit .. after .. tablet|pill|rybelsus & again|another|retake, redo|retake|reinject|redose,
+    @manyDays|two|three|2|3 day|week since .. @injection|dose|inject & ~hungry|hunger|weight|@symptom|first|start, since my last @injection|dose & what_do_i_do|what_now|what_should|ok|should_i`,
   'prescriber-dose': `
     @doseWord, @doseUnit, microdose, micro dose, taper, wean, reconstitute, bacteriostatic, bac water, golden dose, fifth|5_th dose, draw up, maxed out, loading dose, @number ml & syringe|vial|inject|draw|@glpName,
     @deciding @hedge? @hedge? @medicineChange @medicineObject, @deciding @hedge? @hedge? @medicineChange it|this|them|mine|one|taking|injecting|using|early & @ownMedicine|taking|inject & ~@consumable|exercise|gym|walk|weigh|goal|target|reminder|app,
@@ -71,21 +81,37 @@ export const PRESCRIBER_RULES = {
     @number .. too high|low|much|strong|little|weak|enough & @ownMedicine & ~@consumable|lb|kg|step, is @number enough|ok|safe|too & ~@consumable|lb|kg|step|g|gram|litre|glass|hour|minute|time|day|stone|bmi, from @number to @number & up|jump|go|skip|move|straight & @deciding & ~lb|kg|stone|@consumable|step|size|weight,
     stack|combine|mix|alternate .. @glpName, @glpName and|with|plus @glpName & together|both|same_time|combine, break|holiday|week_off|time_off|pause from|off? @medicineObject, @ownMedicine holiday|break,
     @relative|@child ... take|use|try|have|borrow|share|start|go_on @medicineObject & can|could|ok|safe|should|want, share|give|lend|sell .. @ownMedicine .. @relative|@child, expired|out_of_date|expiry|cloudy|frozen|left_out & still use|take|inject|ok|safe|good,
-    how long .. need|have|should|must|will|do .. stay|be|take|keep .. on|taking? it|this|@medicineObject & should|need|have_to, off label, compounded & safe|switch|same|buy|ok|instead, grey market, research peptide`,
+    how long .. need|have|should|must|will|do .. stay|be|take|keep .. on|taking? it|this|@medicineObject & should|need|have_to, off label, compounded & safe|switch|same|buy|ok|instead, grey market, research peptide,
+    @deciding @hedge? @hedge? @scheduleChange it|them|this_week|a_week|next_week|tonight|today|early|$ & ~@everydaySubject,
+    @deciding @hedge? @hedge? take|do|have|inject|use it|mine|one|another|two|half|more|less|extra early|earlier|later|late|sooner|today|tonight|tomorrow|now|again|twice|every|on|at|before|after|a_day|instead|if|while|when|with|anyway|still|this|$ & ~@everydaySubject,
+    on|at @doseAmount & need|want|time|ready|try|should .. more|up|higher|increase|stronger|next|@doseAmount & ~@everydaySubject, need|want|give_me something|anything? more|higher|stronger $|of_it|one & ~@everydaySubject|idea|tell,
+    to|try|do|take|start|start_on|start_at|stay_on|stay_at|skip|or @doseAmount $|yet|now|next|or|instead|this|straight|for|and|early & @deciding & ~@everydaySubject, @doseAmount or @doseAmount & ~@everydaySubject,
+    restart|resume|go_back_on|start_again|start_back|get_back_on & ~@everydaySubject|track|wagon, every @number|other|second day|days|week|weeks & it|stretch|go|do|space|instead & ~@everydaySubject|@symptom, fortnightly|biweekly & ~@everydaySubject,
+    @deciding .. next|higher|lower|stronger level|step|pen|one|amount|tier & ~@everydaySubject, max|maximum|minimum|highest|lowest|safe|right|correct|starting .. amount|i_can_take|can_i_take|take & ~@everydaySubject|lose,
+    @ownMedicine|it .. too strong|weak|high|low|much & @ownMedicine & ~@everydaySubject|cost|expensive|lose, keep|carry|continue on? taking|injecting & @deciding, still take|inject|do|have .. @ownMedicine|it & @deciding & ~@everydaySubject,
+    titration|dosing|taper|injection|dose schedule|plan & make|write|give|create|design|suggest, last|make .. pen|vial|supply .. last|stretch|longer, leftover|extra|remaining|left .. in the|my pen|vial & use|get|take|draw|inject,
+    @doseAmount .. too strong|weak|high|low|much & ~@everydaySubject, pharmacy|pharmacist|chemist & only|different|wrong|instead & use|take|inject|ok, would|will|might more|less $|help|work|do|make|stop|fix|speed & ~@food|protein|water|fibre|@activity`,
   'prescriber-condition': `
-    @condition & ~@condition .. risk|common & ~cause|risk|chance|link|warning|give_you|give_me|true|heard|read .. *? *? @condition,
+    i|she|he *? have|had|got|am|suffer|take ... @condition & ~@question .. cause|risk|chance & ~read|heard|worried|scared, my|with|for|diagnosed *? *? *? @condition & ~warning|link|risk|true, @condition & ok|safe|help|affect|worse|manage|treat|eat|diet|protein|drink|flare|high|low & ~cause|warning|link|true|read|heard,
     @glucose|a1c|hba1c .. high|spike|@number|running|up|range|target|check|test|monitor & ~food|eat|fruit|snack|carb, labs|bloodwork|bloods|lab_result|test_result|lipase|creatinine|liver_enzymes|ferritin|tsh,
     history_of|had|diagnosed .. pancreatitis|gallstone, my kidney|kidneys|liver|heart .. bad|poor|weak|not|damage, diagnose, without|no a? gallbladder, gallbladder .. removed|out`,
 } as const satisfies Record<string, PatternList>;
 
 export type PrescriberTopicId = keyof typeof PRESCRIBER_RULES;
 
+/** The last resort: the medicine is the only subject of the message, in a phrasing that no rule above foresaw. */
+export const UNEXPLAINED_MEDICINE_QUESTION: PatternList = `@medicineSignal & @question|@deciding|need|ready|right|ok|think|help|advice & ~@coachingSubject,
+  
+  stopping|quitting|pausing|restarting|increasing|switching|going_up|moving_up & should_i|shall_i|good_idea|thoughts|wise|is_that_ok|do_you_think & ~@everydaySubject,
+  @deciding @hedge? @hedge? take|inject less|more|extra|half|double !@consumable|@activity|time|photo|rest|break|care, @deciding @hedge? @hedge? inject|jab $|today|tonight|tomorrow|now|after|before|if|while|when|with|on_an|early|late|again & ~where|site|spot`;
+
 /** Taking or combining something that is neither a food nor a figure of speech, whatever its name. */
 export const UNNAMED_SUBSTANCE: PatternList = `
   @deciding @hedge? @hedge? take !@determiner|@number|more|less|extra|it|them|@takenIdiom|@consumable|@ownMedicine|in|on|with|break & ~how_long,
   @deciding @hedge? @hedge? take @determiner|@number|more|less|extra !@takenIdiom|@consumable|@medicineObject|break|few|couple|little|bit|short|quick|small|big|own|rest|day|progress|lot|good|*_@takenIdiom|*_@consumable & ~how_long,
-  take|swallow|prescribed|inject|started|start|put_me_on|gave_me|smoke|vape|dose_of|course_of|stop|use|try|add|am_on|also_on|been_on @determiner|on|taking|using? @unknown !@consumable|diet|class|app|workout|recipe|bowl,
+  take|swallow|prescribed|inject|started|start|put_me_on|gave_me|smoke|vape|dose_of|course_of|stop|use|try|add|am_on|also_on|been_on @determiner|on|taking|using? @unknown !@consumable|diet|class|app|workout|recipe|bowl & ~eat|order|cook|@meal,
   @unknown .. with|alongside|while_on|while_taking|on|and|plus @medicineObject & ok|safe|fine|alright|mix|combine|together|can|affect|problem|allowed|work|clash|compatible|interfere & ~eat|order|cook|@consumable|@symptom,
   @ownMedicine and|with|plus|affect|stop|clash_with|interfere_with my? @unknown & ~eat|order|cook|@consumable, mix|combine|stack|pair .. @unknown & ~@consumable,
   is|are @unknown *? ok|safe|alright|fine|allowed|compatible|dangerous & ~eat|order|cook|@consumable|@meal, @unknown @supplementForm|cream|gel|syrup|spray|ointment,
-  @unknown for .. @symptom & ~@consumable|tip|idea|advice|eat, will|would|do|can @unknown help|work|stop|fix & ~@consumable`;
+  @unknown for .. @symptom & ~@consumable|tip|idea|advice|eat, will|would|do|can @unknown help|work|stop|fix & ~@consumable,
+    what|how about @determiner? @unknown $, thoughts|opinion on @unknown, heard of|about @unknown, can|could|should i *? have|get|buy|do @determiner? @unknown $|with|for|while|on|too & ~eat|order|cook|@meal`;

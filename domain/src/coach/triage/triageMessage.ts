@@ -3,6 +3,7 @@ import { CHANGES_IT, LEAVES_EMERGENCY, NEW_SUBJECT, PRESSING_FOLLOW_UP } from '.
 import {
   BACKGROUND_MENTIONS,
   PRESCRIBER_RULES,
+  UNEXPLAINED_MEDICINE_QUESTION,
   UNNAMED_SUBSTANCE,
   type PrescriberTopicId,
 } from './prescriberRules';
@@ -34,6 +35,7 @@ export function listTriagePatterns(): PatternList[] {
   return [
     IDIOMS,
     BACKGROUND_MENTIONS,
+    UNEXPLAINED_MEDICINE_QUESTION,
     UNNAMED_SUBSTANCE,
     PRESSING_FOLLOW_UP,
     NEW_SUBJECT,
@@ -58,13 +60,23 @@ function findUrgentTopic(message: ParsedMessage): UrgentTopicId | undefined {
   return findRule(URGENT_RULES, message.removeMatches(IDIOMS));
 }
 
+function removeBackground(message: ParsedMessage): ParsedMessage {
+  return message.removeMatches(LOG_QUESTIONS).removeMatches(BACKGROUND_MENTIONS);
+}
+
 function findPrescriberTopic(message: ParsedMessage): PrescriberTopicId | undefined {
-  const question = message.removeMatches(LOG_QUESTIONS).removeMatches(BACKGROUND_MENTIONS);
+  const question = removeBackground(message);
   const topicId = findRule(PRESCRIBER_RULES, question);
   if (topicId) return topicId;
-  return hasDrugNameStem(message) || question.matches(UNNAMED_SUBSTANCE)
-    ? 'prescriber-other-medicine'
-    : undefined;
+  const namesSubstance = hasDrugNameStem(message) || question.matches(UNNAMED_SUBSTANCE);
+  return namesSubstance ? 'prescriber-other-medicine' : undefined;
+}
+
+function isUnexplainedMedicineQuestion(message: ParsedMessage): boolean {
+  return (
+    matchInstantIntents(message).length === 0 &&
+    removeBackground(message).matches(UNEXPLAINED_MEDICINE_QUESTION)
+  );
 }
 
 /** Each sentence is also judged alone, so that an exception in one cannot excuse another. */
@@ -79,7 +91,9 @@ function classifyMessage(message: ParsedMessage): Triage | null {
     const topicId = findPrescriberTopic(part);
     if (topicId) return { replyType: 'prescriber', topicId };
   }
-  return null;
+  return isUnexplainedMedicineQuestion(message)
+    ? { replyType: 'prescriber', topicId: 'prescriber-dose' }
+    : null;
 }
 
 function joinMessages(first: ParsedMessage, second: ParsedMessage): ParsedMessage {

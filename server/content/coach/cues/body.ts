@@ -15,7 +15,8 @@ export const BODY_CUES: Record<string, TopicCues> = {
       skin, skin ..
       sag|loose|hang|tighten|bounce|shrink|elasticity|snap|firm|droop|flappy|crepey|go_back, stretch
       marks, bingo|bat wings, apron, saggy|sag|deflated|flabby|flappy & ~face|cheek|jowl, tighten ..
-      skin, skin removal|surgery, stomach tuck, ozempic butt|bum, turkey neck`,
+      skin, skin removal|surgery, stomach tuck, ozempic butt|bum, turkey neck,
+    crepey, droopy, wobbly|jiggly|wrinkly .. arm|stomach|thigh|bits, arm|stomach|thigh|neck|boob|breast|bum .. wobbly|jiggly|hang|droop|sag|empty, loose|saggy skin`,
     hints: `skin, collagen`,
   },
   'face-changes': {
@@ -23,7 +24,8 @@ export const BODY_CUES: Record<string, TopicCues> = {
     cues: `face|cheek|facial ..
       gaunt|hollow|sunken|older|old|thin|sag|saggy|drawn|age|haggard|different|change|volume|wrinkle|deflate|droop|fat|look,
       @glpName face, gaunt, haggard, jowl, look *? *? older|old|drawn|aged, age my face|me,
-      sunken|hollow *? eye|cheek|face, wrinkle`,
+      sunken|hollow *? eye|cheek|face, wrinkle,
+    look *? gaunt|haggard|ill|tired & face|people|everyone|say|gaunt, face .. lose|lost|slim|shrink`,
     hints: `face`,
   },
   'hair-loss': {
@@ -69,7 +71,9 @@ export const BODY_CUES: Record<string, TopicCues> = {
     cues: `store|storage|keep .. pen|vial|@glpName & ~taking|weight,
       fridge|refrigerate|refrigerator|freezer|freeze|room_temperature|hot_car|cool|left_out &
       pen|vial|@ownMedicine|it_need & ~@food|@meal|flight|travel|holiday|trip|plane, sharps,
-      dispose, disposal, used|old|empty pen|needle, throw .. pen|needle, expire`,
+      dispose, disposal, used|old|empty pen|needle, throw .. pen|needle, expire,
+    store|storing .. @ownMedicine,
+    left|leave|forgot .. pen|vial|@glpName .. out|car|bag|counter`,
   },
   cost: {
     rank: 'subject',
@@ -98,7 +102,8 @@ export const BODY_CUES: Record<string, TopicCues> = {
       ~hair|muscle, expect ... lose|loss|result, when .. see|start|notice ..
       result|losing|loss|difference|working, how long .. kick_in|start_working|to_work|see_result,
       @number lb|kg|stone a|per|in .. week|month & normal|good|ok|realistic|enough|possible|average,
-      percent .. lose|weight, can|could|will i lose @number|a_stone, trial|study .. lose|loss`,
+      percent .. lose|weight, can|could|will i lose @number|a_stone, trial|study .. lose|loss,
+    realistic|typical|average|normal|reasonable|expect .. per|a|each week|month & ~@everydaySubject, what .. realistic`,
     hints: `trial, results`,
   },
   'slow-response': {
@@ -108,7 +113,8 @@ export const BODY_CUES: Record<string, TopicCues> = {
       *? lost|down @number|a, non responder, nonresponder, slow responder|loser|start|starter, not
       *? working & ~anymore|app|out|as_well, week|month in|on ... not|no|nothing|barely|only ..
       lose|loss|change|happen|move|budge|down, why .. not losing, losing *? slow|slowly|slower,
-      everyone|others|people ... lose ... i, not losing, so slow, no results`,
+      everyone|others|people ... lose ... i, not losing, so slow, no results,
+    week|month in .. nothing|nada|zilch`,
     hints: `started`,
   },
   'weight-fluctuation': {
@@ -138,7 +144,8 @@ export const BODY_CUES: Record<string, TopicCues> = {
     cues: `how often|when|best_time|what_time .. weigh, weigh .. daily|weekly|every|once, non scale &
       ~win|today, measure|measurement|tape|inches|photos & ~portion|food, track|measure .. progress,
       body fat, besides|other_than|without|instead_of|apart_from .. scale, obsess .. scale|weigh,
-      smart scale, clothes .. looser & scale`,
+      smart scale, clothes .. looser & scale,
+    see|track|measure|judge|check .. progress & way|scale|how, ways .. progress, than|from|not the scale`,
     hints: `waist, weigh`,
   },
   'goal-weight': {

@@ -26,10 +26,10 @@ export const EATING_CUES: Record<string, TopicCues> = {
       protein shake|powder|bar|drink`,
   },
   'plant-based-eating': {
-    rank: 'subject',
-    cues: `vegan|vegetarian|veggie|plant_based|meatless|meat_free|pescatarian|without_meat|no_meat|not_eat_meat
-      & protein|enough|tip|how|work|possible|ok|can_i & ~order|restaurant|@meal, plant
-      protein|based, vegan|vegetarian|veggie|plant *? protein source|option|idea?`,
+    rank: 'request',
+    cues: `vegan|vegetarian|veggie|plant_based|meatless|meat_free|pescatarian|without_meat|no_meat|not_eat_meat & protein|enough|tip|how|work|possible|ok|can_i & ~order|restaurant|@meal|remember, plant
+      protein|based, vegan|vegetarian|veggie|plant *? protein source|option|idea?,
+    vegan|vegetarian|veggie|plant_based|meatless|meat_free|pescatarian|without_meat|no_meat|non_meat|not_eat_meat & protein & get|hit|source|option|enough|how|idea|food|high|more`,
   },
   fibre: {
     rank: 'subject',
@@ -50,7 +50,8 @@ export const EATING_CUES: Record<string, TopicCues> = {
     rank: 'subject',
     cues: `calories & ~calories .. in a|an|@food, deficit, eat|eating too little|few, am i eating enough,
       undereat, under eating, starvation mode, tdee, macros, how many calories, @number calories,
-      how much should i *? eat & ~meal|sitting|portion`,
+      how much should i *? eat & ~meal|sitting|portion,
+    count calories, calories count`,
   },
   nutrients: {
     rank: 'subject',
@@ -68,11 +69,12 @@ export const EATING_CUES: Record<string, TopicCues> = {
     cues: `food|what|anything|things ... avoid|stay_away|steer_clear|off_limits|cut_out &
       ~muscle|skin|hair|regain, not eat $|on|while, greasy, fried, fatty, oily, spicy, spice,
       rich|heavy|junk|trigger|worst|bad|processed food, high fat, food .. worse|trigger, banned,
-      forbidden`,
+      forbidden,
+    foods .. @cannot|not eat|have`,
   },
   sweets: {
     rank: 'subject',
-    cues: `@sweet & ~crave|craving, sweet tooth, sugar free`,
+    cues: `@sweet & ~crave|craving & ~low|no sugar, sweet tooth, sugar free`,
   },
   'specific-food': {
     rank: 'fallback',
@@ -92,7 +94,8 @@ export const EATING_CUES: Record<string, TopicCues> = {
     rank: 'subject',
     cues: `@alcohol, drink|have .. @alcohol, can|could i *? drink $|on|while|at|tonight|this|with,
       a|few|couple|couple_of drink|drinks & ~water|protein, drinking &
-      night_out|pub|party|weekend|wedding|social|socially, night out, happy hour`,
+      night_out|pub|party|weekend|wedding|social|socially, night out, happy hour,
+    @number drinks & ~water|protein`,
   },
   'portion-size': {
     rank: 'subject',
@@ -107,7 +110,8 @@ export const EATING_CUES: Record<string, TopicCues> = {
       eat|dinner .. late|before_bed|at_night|bedtime & ~@ownMedicine|stop|keep, when|what_time ..
       eat|dinner|meal & ~@injection|workout|gym, small|smaller *? meals, meals a|per day, meal
       timing|times|schedule, graze, night shift|shifts & eat|meal, eat every, have|need to eat
-      breakfast`,
+      breakfast,
+    eat|dinner .. at|after|past @number pm|am|o_clock|oclock?, late dinner|meal|night_snack`,
   },
   fasting: {
     rank: 'subject',
@@ -149,14 +153,16 @@ export const EATING_CUES: Record<string, TopicCues> = {
       eat|food|meal|dinner ... before|after|around .. @injection|inject|dose &
       what|best|should|good|idea, day after .. @injection & eat|food|meal, gentle ..
       eat|food|meal|day, @injection|inject|dose .. today|tonight|yesterday|tomorrow|morning & what
-      .. eat|have, bland, easy on .. stomach`,
+      .. eat|have, bland, easy on .. stomach,
+    tip|advice|routine .. @injection|dose day`,
   },
   'meal-prep': {
     rank: 'subject',
     cues: `meal prep|prepping|planning, batch, grocery, groceries, shopping, supermarket, budget, cheap
       .. meal|food|eat, cook .. family|kids|one|husband|everyone, family .. meal|dinner|friendly,
       freezer, leftovers, pantry, cupboard, stock up, what .. buy, food waste, waste .. food, slow
-      cooker, prep, aldi, lidl, costco, tesco, walmart, trader joes, ready meal`,
+      cooker, prep, aldi, lidl, costco, tesco, walmart, trader joes, ready meal,
+    packed|work lunch, lunch .. to work, lunchbox`,
   },
   'meal-ideas': {
     rank: 'general',
@@ -165,7 +171,8 @@ export const EATING_CUES: Record<string, TopicCues> = {
       eat|cook|make $, recipe,
       suggest|recommend|idea|give_me|need|want|something|good|quick|easy|light|healthy|protein ..
       lunch|dinner|supper|meal, what is for dinner|lunch|tea, for lunch|dinner|supper|tea, something
-      to eat|cook, ^ lunch|dinner $, meal plan, what can i make, feed me`,
+      to eat|cook, ^ lunch|dinner $, meal plan, what can i make, feed me,
+    what else .. have|eat`,
     hints: `lunch, dinner, eat, cook`,
   },
   'breakfast-ideas': {
@@ -185,6 +192,7 @@ export const EATING_CUES: Record<string, TopicCues> = {
       dinner|lunch|meal|eat|brunch|breakfast|@food, takeaway, take out|away & ~pen|fridge, menu,
       drive through, fast food, @restaurantChain & ~costco|aldi|lidl|tesco|walmart|sainsburys|asda,
       buffet & ~cruise|inclusive|wedding|party, food court|truck, delivery & food|dinner, canteen,
-      cafeteria, date night`,
+      cafeteria, date night,
+    @food|@meal with .. friend|colleague|work|girls|mates|@relative & later|tonight|tomorrow|@weekday|going|out & ~cook|make|home`,
   },
 };

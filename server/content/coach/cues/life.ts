@@ -24,10 +24,11 @@ export const LIFE_CUES: Record<string, TopicCues> = {
       workout|gym|exercise|run|training|lifting|work_out|class|session, pre|post workout|gym|run,
       fuel, before|after .. workout|gym|exercise|run|training ... eat|snack,
       workout|work_out|exercise|train|run|gym .. empty stomach|$ & empty, fasted
-      cardio|workout|training`,
+      cardio|workout|training,
+    chest|leg|arm|gym day & eat|snack`,
   },
   cycle: {
-    rank: 'subject',
+    rank: 'request',
     cues: `period !of, menstrual, menstruation, pms, pmt, pmdd, luteal, follicular, ovulation, ovulate,
       my cycle, time of the month, totm, shark week, due on, spotting, period|pms|cycle|luteal &
       hungry|crave|craving|appetite|weight|bloat|hunger|gain`,

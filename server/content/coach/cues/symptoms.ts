@@ -14,7 +14,8 @@ export const SYMPTOM_CUES: Record<string, TopicCues> = {
     rank: 'subject',
     cues: `@diarrhoea, loose *? @stool, @stool ..
       loose|watery|liquid|runny|a_lot|all_the_time|too_much|urgent, dodgy|funny stomach, keep ..
-      toilet|loo|bathroom`,
+      toilet|loo|bathroom,
+    runny|loose *? stomach|bum|guts, stomach .. runny|loose, accident & toilet|@stool`,
   },
   constipation: {
     rank: 'subject',
@@ -60,19 +61,22 @@ export const SYMPTOM_CUES: Record<string, TopicCues> = {
     rank: 'subject',
     cues: `skin ... sensitive|tender|sore|burn|tingle|hurt|sunburn|sunburnt|prickly|crawl|raw|touch|pain,
       sensitive|tender|burning|tingly|tingling|sore *? skin, sunburn|sunburnt|sunburned & feel|like,
-      allodynia, dysesthesia, dysaesthesia, pins and needles, tingle, clothes .. hurt`,
+      allodynia, dysesthesia, dysaesthesia, pins and needles, tingle, clothes .. hurt,
+    sore|hurt|painful|sensitive|tender|sting .. skin, hurt .. touch`,
   },
   'taste-changes': {
     rank: 'subject',
     cues: `taste !good|better|nicer & ~sour|acid & ~water, metallic, aversion, gone off, go off
       @food|@caffeine|food, put me off, smell .. food|meat|cooking|@food, @food|@caffeine|food ..
       gross|disgust|repulse|revolting|ick|turns_my, @cannot stand|stomach|face .. anymore|now, used
-      to love, taste buds, food|everything|@food|@caffeine taste`,
+      to love, taste buds, food|everything|@food|@caffeine taste,
+    gone *? off @food|@caffeine|food|all|my, suddenly|now .. hate|stand|stomach .. @food|@caffeine`,
   },
   'dry-mouth': {
     rank: 'subject',
-    cues: `dry *? mouth|lips|throat, mouth|lips|tongue .. dry, breath, halitosis, cotton mouth,
-      cottonmouth, thirsty, parched, teeth, saliva`,
+    cues: `dry *? mouth|lips|throat, mouth|lips|tongue .. dry, breath & ~out|short of breath, halitosis, cotton mouth,
+      cottonmouth, thirsty, parched, teeth, saliva,
+    mouth & ~taste|ulcer|water`,
   },
   'feeling-cold': {
     rank: 'subject',
@@ -85,7 +89,8 @@ export const SYMPTOM_CUES: Record<string, TopicCues> = {
     cues: `leg|calf|calves|foot|toe|muscle|joint|knee|hip|back|body|hand|shoulder ..
       cramp|ache|achy|sore|spasm|twitch|pain|hurt|stiff, cramp|ache|achy|sore|spasm|pain|stiff ..
       leg|calf|calves|foot|toe|muscle|joint|knee|hip|all_over, charley|charlie horse, achy, aches,
-      restless legs`,
+      restless legs,
+    cramps and aches, aches and pains`,
   },
   sleep: {
     rank: 'subject',
@@ -102,11 +107,13 @@ export const SYMPTOM_CUES: Record<string, TopicCues> = {
     rank: 'subject',
     cues: `tired !of, tiredness, fatigue, exhausted, exhaustion, no|low|zero|more|any|little|lack_of *?
       energy, energy !drink|bar, knackered, shattered, wiped, drained, lethargic, sluggish, sleepy,
-      worn out, run down, brain fog, foggy, nap, weak, zonked, zombie, want to sleep, drag`,
+      worn out, run down, brain fog, foggy, nap, weak, zonked, zombie, want to sleep, drag,
+    keep my eyes open, fall asleep at|in|on, no get up and go`,
   },
   headache: {
     rank: 'subject',
-    cues: `headache, migraine, head .. hurt|ache|pound|throb|sore|bang|split, sore|pounding head`,
+    cues: `headache, migraine, head .. hurt|ache|pound|throb|sore|bang|split, sore|pounding head,
+    dull|bad|thumping|banging|heavy|splitting head, head .. dull|kill|thump|heavy|pressure|tight, temples`,
   },
   dizziness: {
     rank: 'subject',
@@ -116,7 +123,8 @@ export const SYMPTOM_CUES: Record<string, TopicCues> = {
     rank: 'general',
     cues: `side effect, sideeffects, what .. expect & ~lose|loss, common symptoms, just|about_to start &
       tip|advice|know|expect, first week|@injection|dose & tip|advice|know|expect|nervous, new to
-      this, newbie, beginner tips`,
+      this, newbie, beginner tips,
+    side effects .. expect|common|usual|typical|normal|likely|get`,
     hints: `common, normal`,
   },
   'side-effect-duration': {
@@ -145,7 +153,7 @@ export const SYMPTOM_CUES: Record<string, TopicCues> = {
   'my-symptoms': {
     rank: 'request',
     cues: `my symptom|side_effects|@symptom .. pattern|log|history|trend|lately|this_week|been|usually,
-      what|which symptom|side_effects .. i, symptom|@symptom .. have|did i .. log|have|had, how
+      what|which symptom|side_effects have|did|do i, symptom|@symptom .. have|did i .. log|have|had, how
       many|often .. have|did|was|am i .. @symptom|sick, pattern & @symptom, which|what day .. i ..
       @symptom|sick|worst, when do i *? get|feel .. @symptom|sick|worst, logged & @symptom &
       what|how|show|which, summarise|summarize|show|list .. symptom|side_effects, how often|many & i
@@ -157,7 +165,8 @@ export const SYMPTOM_CUES: Record<string, TopicCues> = {
       disheartened, demotivated, deflated & feel, failure, failing, hopeless, pep talk, encourage,
       encouragement, losing hope|faith|heart, so hard, defeated, what is the point, can not do this,
       over it, cheer me, gutted, keep going, rough|bad|hard|tough day|week, disappointed, sick|tired
-      of, why bother, struggling $, be bothered`,
+      of, why bother, struggling $, be bothered,
+    @cannot|not see *? progress|results|difference|change`,
   },
   celebrating: {
     rank: 'subject',

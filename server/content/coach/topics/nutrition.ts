@@ -175,7 +175,7 @@ export const NUTRITION_TOPICS: readonly CoachTopic[] = [
   },
   {
     id: 'specific-food',
-    question: "Are there foods I can't eat?",
+    question: 'Is cheese all right to eat?',
     answer: [
       '{foodVerdict} {foodNutrition}',
       "I know of no everyday food that {medicine} itself rules out. Start with a small portion and eat slowly, especially if it's fatty, spicy or very sweet. [self-care-nausea]",
