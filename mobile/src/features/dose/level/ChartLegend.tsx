@@ -11,7 +11,7 @@ import type { ChartLogs } from './queries';
 
 function LegendItem({ label, ...lineProps }: { label: string } & LineProps): ReactNode {
   return (
-    <Row gap="xs" style={styles.shrinking}>
+    <Row gap="xs" style={styles.item}>
       <Svg width={20} height={12} aria-hidden>
         <Line x1={2} x2={18} y1={6} y2={6} strokeWidth={2.5} strokeLinecap="round" {...lineProps} />
       </Svg>
@@ -38,7 +38,7 @@ export function ChartLegend({
       doses.some(({ id, doseMg }) => id !== null && doseMg !== doses[0]?.doseMg),
     );
   return (
-    <Row isWrapping style={styles.legend}>
+    <Row gap="xs" isWrapping>
       {allSeries.length > 1 &&
         allSeries.map((series) => (
           <LegendItem
@@ -53,8 +53,16 @@ export function ChartLegend({
         strokeWidth={2}
         strokeDasharray="1.5 5"
       />
+      <LegendItem
+        label="Dose, mg"
+        stroke={colors.primary}
+        strokeOpacity={0.25}
+        strokeWidth={10}
+        x1={5}
+        x2={15}
+      />
       {hasChange && (
-        <LegendItem label="Dose change" stroke={colors.primary} strokeWidth={10} x1={5} x2={15} />
+        <LegendItem label="Change" stroke={colors.primary} strokeWidth={10} x1={5} x2={15} />
       )}
       {overlays.symptoms.length > 0 && (
         <LegendItem
@@ -82,6 +90,6 @@ export function ChartLegend({
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: SPACING.md, rowGap: SPACING.xs },
+  item: { flexShrink: 1, paddingRight: SPACING.xs },
   shrinking: { flexShrink: 1 },
 });

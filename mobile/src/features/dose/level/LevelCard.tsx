@@ -163,7 +163,7 @@ export function LevelCard({ history, summary: { medication, nextDose } }: DoseSt
             value={range}
             onChange={selectRange}
           />
-          <Row isWrapping style={styles.toggles}>
+          <Row gap="xs" isWrapping>
             <ChartToggle
               label="Symptoms"
               tone="gentle"
@@ -211,7 +211,6 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.xs },
   header: { marginTop: -SPACING.sm },
   estimate: { minHeight: SIZE.touchTarget, justifyContent: 'center' },
-  figure: { alignItems: 'baseline', rowGap: 0, marginTop: -SPACING.md, pointerEvents: 'none' },
+  figure: { alignItems: 'baseline', marginTop: -SPACING.md, pointerEvents: 'none' },
   empty: { marginTop: -SPACING.xs },
-  toggles: { columnGap: 6, rowGap: 0 },
 });

@@ -122,8 +122,8 @@ export function LevelChart({
   const axisTap = Gesture.Tap()
     .runOnJS(true)
     .onEnd(({ x }) => {
-      const getDistance = (pill: { x: number }): number =>
-        Math.abs(pill.x - layer.getX(startMs) - x);
+      const tappedX = layer.getX(visibleEndMs.get() - spanMs) + x;
+      const getDistance = (pill: { x: number }): number => Math.abs(pill.x - tappedX);
       const [pill] = [...pills].sort((first, second) => getDistance(first) - getDistance(second));
       if (pill?.dose.id && getDistance(pill) <= Math.max(pill.width, SIZE.touchTarget) / 2)
         openDose(pill.dose.id);

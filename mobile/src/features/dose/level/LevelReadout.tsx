@@ -43,7 +43,7 @@ export function LevelReadout({
       chartWidth={chartWidth}
       title={reading?.title ?? null}
       detail={reading?.detail}
-      hint="Drag the curve to read it, or the dates to scroll"
+      hint={source.model.currentSeries ? 'Drag to read · slide the dates to scroll' : ''}
     />
   );
 }

@@ -236,7 +236,7 @@ export function DoseForm({
           </Column>
           <Text variant="caption" color="textMuted" isCentered>
             Tap a site, as you’d see it in a mirror.
-            {recentSites.length > 0 && ' 1 marks the one you used last.'}
+            {recentSites.length > 0 && '\nNumber 1 is the one you used last.'}
           </Text>
         </Card>
       )}
