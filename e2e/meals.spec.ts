@@ -13,7 +13,7 @@ test('acceptance check 6: a described meal updates the protein ring, in four tap
   openApp,
 }) => {
   await openApp({ isPremium: false });
-  await expect(page.getByLabel(/^Protein.* 0 /)).toBeVisible();
+  await expect(page.getByLabel(/^Protein, 0 of /)).toBeVisible();
 
   await openLogMeal(page);
   await expect(page.getByRole('textbox', { name: 'What did you eat?' })).toBeFocused();
@@ -28,7 +28,7 @@ test('acceptance check 6: a described meal updates the protein ring, in four tap
   await page.getByRole('button', { name: 'Save' }).click();
 
   await expect(page.getByRole('button', { name: 'Save' })).toBeHidden();
-  await expect(page.getByLabel(/^Protein.* 15 /)).toBeVisible();
+  await expect(page.getByLabel(/^Protein, 14 of /)).toBeVisible();
 });
 
 test('a photo that is saved offline reaches the server after reconnection', async ({

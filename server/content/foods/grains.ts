@@ -110,7 +110,7 @@ export const GRAINS_TABLE: FoodTable = {
     ['Flavoured porridge', ['maple oatmeal', 'flavoured oatmeal'], '56203130', 102, 2.4, 1.9, { serving: 240, cup: 240, packet: 163, container: 210 }],
     ['Overnight oats', ['bircher'], '11435100', 149, 9.2, 1.5, { serving: 220, cup: 245, container: 150, jar: 220 }],
     ['Oats', ['rolled oats', 'dry oats', 'porridge oats'], '57602100', 379, 13.2, 10.1, { serving: 40, cup: 80, bowl: 45 }],
-    ['Cream of wheat', ['semolina', 'hot cereal'], '56206990', 65, 1.4, 0.5, { serving: 240, cup: 240 }],
+    ['Cream of wheat', ['semolina', 'hot cereal', 'cooked cereal', 'cooked wheat cereal'], '56206990', 65, 1.4, 0.5, { serving: 240, cup: 240 }],
     ['Congee', ['rice porridge'], '56205101', 39, 0.8, 0.1, { serving: 255, cup: 255 }],
     ['Cereal', ['breakfast cereal'], '57100100', 379, 7.7, 6.6, { serving: 35, cup: 35, container: 30 }],
     ['Granola', ['granola cereal'], '57227000', 420, 9.8, 7.4, { serving: 110, cup: 110, container: 30 }],

@@ -10,6 +10,7 @@ export const SYNONYMS: Record<string, string> = {
   breaded: 'crumbed',
   butter: 'buttered',
   cheese: 'cheesy, four cheese, 4 cheese, three cheese',
+  ala: 'a la',
   chicken: 'poultry',
   chilli: 'chili, chile, chillies, chilies',
   chocolate: 'choc, chocolatey, chocolaty',

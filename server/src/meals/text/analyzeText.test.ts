@@ -108,6 +108,8 @@ describe('foods', () => {
     ['a cookie for a sugar rush', ['Cookie']],
     ['a mocha, a lovely hot coffee', ['Mocha']],
     ['a beer, a coffee', ['Beer', 'Coffee']],
+    ['a can of Dr. Pepper', ['Dr Pepper']],
+    ['a glass of V8', ['Vegetable juice']],
     ['tuna fish', ['Tuna']],
     ['chicken or turkey soup', ['Chicken soup']],
     ['a smoothie made with 200 ml milk and a banana', ['Milk', 'Banana']],

@@ -200,16 +200,17 @@ function findPhraseMatch(phrase: Phrase, index: FoodIndex): Match {
   const everydayMatch = findEverydayMatch([phrase], index);
   const contentTerms = phrase.words.filter(isContentWord).map(({ term }) => term);
   const rareTerms = contentTerms.filter((term) => !index.everydayTermCounts.has(term));
-  if (everydayMatch.name && rareTerms.length === 0) return everydayMatch;
+  if (rareTerms.length === 0) return everydayMatch;
 
   const usdaMatch = findBestName([phrase], index.usdaNamesByHeadTerm, index);
   const { name } = usdaMatch;
   if (!name) return everydayMatch;
   const isExplained = (term: string): boolean => isIncluded(term, name, index);
-  const isBetter = everydayMatch.name
-    ? usdaMatch.score > everydayMatch.score && rareTerms.some(isExplained)
-    : // With no amount, a partial match is more often an idiom than a food.
-      hasAmount(phrase.quantity) || contentTerms.every(isExplained);
+  // With no amount, a partial match is more often an idiom than a food.
+  const isPlausible =
+    everydayMatch.name !== null || hasAmount(phrase.quantity) || contentTerms.every(isExplained);
+  const isBetter =
+    usdaMatch.score > everydayMatch.score && rareTerms.some(isExplained) && isPlausible;
   return isBetter ? usdaMatch : everydayMatch;
 }
 

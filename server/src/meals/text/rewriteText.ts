@@ -9,9 +9,13 @@ const LEAN_RATIO_PATTERN = /\b[7-9]\d\/\d\d?\b/g;
 /** `2-3`, `2 to 3` or `2 or 3`, but not `1-1/2` */
 const RANGE_PATTERN = /(?<![\d./])(\d{1,4})(?:[-–]| to | or )(\d{1,4})(?![\d/])/g;
 
+/** The full stop of `Dr. Pepper` does not end a sentence. */
+const ABBREVIATION_PATTERN = /\b(dr|mrs?|jr|st|oz|tbsp|tsp|lb)\./gi;
+
 /** Removes the numbers that are not amounts, replaces a range with its middle, and expands idioms. */
 export function rewriteText(text: string): string {
   const plainText = text
+    .replace(ABBREVIATION_PATTERN, '$1')
     .replace(DIMENSION_PATTERN, ' ')
     .replace(CLOCK_TIME_PATTERN, ' ')
     .replace(LEAN_RATIO_PATTERN, ' ')

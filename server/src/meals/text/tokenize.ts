@@ -36,8 +36,9 @@ interface Spelling {
 
 export type Token = Meaning & Spelling;
 
+/** A code such as "V8", a fraction, a numeral, a fraction sign, a word, a separator or an emoji. */
 const TOKEN_PATTERN =
-  /\d+\/[1-9]\d*|(?:\d+(?:[.,]\d+)*|(?<![\p{L}.])\.\d+)%?|[¼-¾⅐-⅞]|\p{L}[\p{L}\p{M}'’]*|[,.;:!?&+/\n—]|\p{Extended_Pictographic}/gu;
+  /\b[a-wA-W]\d{1,2}\b|\d+\/[1-9]\d*|(?:\d+(?:[.,]\d+)*|(?<![\p{L}.])\.\d+)%?|[¼-¾⅐-⅞]|\p{L}[\p{L}\p{M}'’]*|[,.;:!?&+/\n—]|\p{Extended_Pictographic}/gu;
 const MAX_ENTRY_WORD_COUNT = 3;
 
 function normalizeWord(text: string): string {
