@@ -1,4 +1,5 @@
 import { addDaysToDate, createSave, DEFAULT_PREFERENCES, getLocalDate } from '@evenweek/domain';
+
 import { buildProfile } from '@evenweek/domain/test';
 
 import { captureScreen } from '../support/captureScreen';
@@ -107,4 +108,17 @@ test('the luteal phase', async ({ page, openApp }) => {
 
   await page.getByRole('button', { name: /29-day cycle/ }).click();
   await captureScreen(page, 'cycle-edit');
+});
+
+test('an unknown phase', async ({ page, openApp }) => {
+  const periodStart = addDaysToDate(getLocalDate(Date.now(), 'UTC'), -60);
+  await openApp({
+    path: '/cycle',
+    records: [
+      CYCLE_PROFILE,
+      createSave('cycleLog', { id: 'period', periodStart, periodEnd: null }),
+    ],
+  });
+  await expect(page.getByText('Phase unknown')).toBeVisible();
+  await captureScreen(page, 'cycle-unknown');
 });

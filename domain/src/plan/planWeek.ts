@@ -1,4 +1,3 @@
-import { sumNutrients } from '../meal/nutrientTotals';
 import { createSettingsKey, listKeptEntries } from './keptEntries';
 import {
   createEntry,
@@ -11,6 +10,7 @@ import {
 import { getSlotShares, MEAL_SLOTS, type MealSlot } from './mealSlots';
 import type { DayPlan, PlanEntry, PlanInput, PlanNotice } from './planTypes';
 import { getDayGoal, isTopUpNeeded, SUFFICIENT_PROTEIN_FRACTION, sumMainEntries } from './slotGoal';
+import { sumNutrients } from '../meal/nutrientTotals';
 
 const SUFFICIENT_ENERGY_FRACTION = 0.75;
 

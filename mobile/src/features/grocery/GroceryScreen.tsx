@@ -68,7 +68,7 @@ function ProgressCard({
     <Card>
       <Row isSpaced isWrapping>
         <Column>
-          <Text variant="cardTitle" isTabular>
+          <Text variant="cardTitle">
             {doneCount === lines.length
               ? 'All ticked off'
               : `${doneCount} of ${lines.length} ticked off`}

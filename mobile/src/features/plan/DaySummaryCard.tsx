@@ -2,7 +2,7 @@ import { formatNumber, type DayPlan } from '@evenweek/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column, Icon, RADIUS, Row, SPACING, Text, TONES, useTheme } from '@/design';
+import { Column, Icon, RADIUS, Row, SPACING, Text, TEXT_STYLES, TONES, useTheme } from '@/design';
 
 import { describeDay, describeLutealDay, formatDayTitle, TAG_CONTENT } from './planText';
 
@@ -34,7 +34,7 @@ export function DaySummaryCard({ day }: { day: DayPlan }): ReactNode {
         )}
       </Column>
       {day.entries.length > 0 && (
-        <Row isWrapping gap="lg" style={styles.figures}>
+        <Row isWrapping gap="xxs">
           {figures.map(({ value, label }) => (
             <Text key={label} variant="caption" color="textMuted" style={styles.figure}>
               <Text variant="heading">{value}</Text> {label}
@@ -48,6 +48,6 @@ export function DaySummaryCard({ day }: { day: DayPlan }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.lg, borderRadius: RADIUS.lg },
-  figures: { rowGap: SPACING.xxs },
-  figure: { lineHeight: 27 },
+
+  figure: { marginRight: SPACING.lg, lineHeight: TEXT_STYLES.heading.lineHeight },
 });

@@ -10,7 +10,7 @@ import { MEAL_ART } from './catalogue/mealArt.generated';
 
 const COURSE_TINTS: Record<Course, readonly ColorName[]> = {
   breakfast: ['gentleTint', 'waterTint'],
-  main: ['fullTint', 'proteinTint', 'fibreTint'],
+  main: ['fullTint', 'waterTint', 'fibreTint'],
   snack: ['waterTint', 'primarySoft'],
   top_up: ['primarySoft'],
 };
