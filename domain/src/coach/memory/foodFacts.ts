@@ -16,8 +16,9 @@ const CLAUSE_END =
 const OTHER_PERSON =
   /\b(he|she|they|his|her|husband|wife|partner|son|daughter|kids?|child|children|friends?|mum|mom|dad|sister|brother|family|guests?)\b/;
 const FIRST_PERSON = /\b(i|we)\b/;
-const NO_LONGER_TRUE =
-  /\b(no longer|used to|any ?more|stopped being|was|thinking|might|should i|can i)\b/;
+const NO_LONGER_TRUE = /\b(no longer|used to be|stopped being|not \w+( to \w+)? any ?more)\b/;
+/** Discounts a diet only: a possible allergy is still avoided. */
+const HYPOTHETICAL = /\b(was|thinking|might|should i|can i)\b/;
 const DENIAL = /\b(not|never|no)\s+(an?\s+|have\s+(an?y?\s+)?|actually\s+|really\s+)?$/;
 
 const DIET_EXPRESSIONS: readonly [Diet, RegExp][] = [
@@ -30,7 +31,7 @@ const DIET_EXPRESSIONS: readonly [Diet, RegExp][] = [
 const ALLERGY_EXPRESSIONS = [
   /\b(?:al+erg(?:ic|y|ies)|intolerant|intolerance|sensitive|anaphylactic)\s*(?:to|of|:)\s*(.+)/,
   /((?:[a-z]+(?:,| and| or) )*(?:tree )?[a-z]+)[- ](?:al+erg(?:y|ies)|intoleran(?:t|ce))\b/,
-  /\b(gluten|dairy|lactose|nut|egg|soya?)[- ]free\b/,
+  /\b((?:(?:gluten|wheat|dairy|lactose|nut|egg|soya?)(?:[- ]free)?(?:, | and ))*(?:gluten|wheat|dairy|lactose|nut|egg|soya?))[- ]free\b/,
   /\b(co?eliac)\b/,
   /\bcannot (?:have|tolerate) (.+)/,
 ];
@@ -74,6 +75,7 @@ function findTerms(clause: string, expressions: readonly RegExp[]): string[] {
     expressions.map((expression) => findAssertion(clause, expression)?.[1]).find(Boolean) ?? '';
   return list
     .replace(TERM_END, '')
+    .replace(/[- ]free\b/g, '')
     .split(/,|\/|&|\band\b|\bor\b/)
     .map((term) =>
       term
@@ -103,11 +105,9 @@ function resolveAllergy(term: string): readonly string[] {
 
 /** Reads the member's own diet, allergies and dislikes from a message or a memory item. */
 export function extractFoodFacts(text: string): FoodFacts {
-  const clauses = splitIntoClauses(text).filter(
-    (clause) => !NO_LONGER_TRUE.test(clause.replace(/gone off.*|cannot .*/, '')),
-  );
+  const clauses = splitIntoClauses(text).filter((clause) => !NO_LONGER_TRUE.test(clause));
   const diet = DIET_EXPRESSIONS.find(([, expression]) =>
-    clauses.some((clause) => findAssertion(clause, expression)),
+    clauses.some((clause) => !HYPOTHETICAL.test(clause) && findAssertion(clause, expression)),
   );
   const allergies = clauses.flatMap((clause) => findTerms(clause, ALLERGY_EXPRESSIONS));
   const dislikes = clauses.flatMap((clause) => findTerms(clause, DISLIKE_EXPRESSIONS));
