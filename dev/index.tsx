@@ -7,6 +7,7 @@ import { Platform } from 'react-native';
 import { registerApp } from '@/registerApp';
 import type { NativeServices, SdkServices, Services } from '@/services/services';
 
+import { emulateFontScale } from './preview/emulateFontScale';
 import { createStandInNativeServices, createStandInSdkServices } from './preview/standIns';
 
 const API_PORT = process.env.EXPO_PUBLIC_API_PORT ?? '3000';
@@ -22,6 +23,7 @@ function loadNativeServices(): NativeServices {
 
 function createServices(): Services {
   if (Platform.OS === 'web') {
+    emulateFontScale();
     // End-to-end tests start a server on a free port, and store its address under this key.
     const apiUrl = localStorage.getItem('apiUrl') ?? `http://${location.hostname}:${API_PORT}`;
     return { ...createStandInSdkServices(apiUrl), ...createStandInNativeServices() };

@@ -3,6 +3,11 @@ import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { scaleText } from './scaleText';
+
+const TEXT_SCALE = Number(process.env.TEXT_SCALE ?? 1);
+/** axe takes most of a capture's time, so SKIP_AXE=1 gives a quick look. */
+const IS_AXE_SKIPPED = process.env.SKIP_AXE === '1';
 const SETTLE_DELAY_MS = 700;
 const THEME_DELAY_MS = 250;
 
@@ -29,6 +34,7 @@ export async function captureScreen(
   await page.waitForTimeout(SETTLE_DELAY_MS);
   if (!isLoading)
     await expect(page.getByTestId('skeleton').filter({ visible: true })).toHaveCount(0);
+  await scaleText(page, TEXT_SCALE);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(THEME_DELAY_MS);
@@ -38,7 +44,8 @@ export async function captureScreen(
         `${name}.${colorScheme}.png`,
       ),
     });
-    await checkAccessibility(page, `${name} (${colorScheme})`);
+    if (!IS_AXE_SKIPPED) await checkAccessibility(page, `${name} (${colorScheme})`);
   }
+  await scaleText(page, 1);
   if (viewport && height) await page.setViewportSize(viewport);
 }

@@ -91,9 +91,10 @@ export async function preparePreview(
     (values) => {
       if (!location.protocol.startsWith('http') || localStorage.getItem('apiUrl')) return;
       localStorage.setItem('apiUrl', values.apiUrl);
+      if (values.fontScale) localStorage.setItem('fontScale', values.fontScale);
       if (values.session) localStorage.setItem('session', values.session);
     },
-    { apiUrl, session },
+    { apiUrl, session, fontScale: process.env.TEXT_SCALE },
   );
   // A running Metro server would reload the page when a file changes.
   await context.routeWebSocket(/\/(hot|message)$/, () => undefined);

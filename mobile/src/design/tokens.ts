@@ -33,6 +33,15 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 /** System text size is followed up to 200%. */
 export const MAX_FONT_SCALE = 2;
 
+/** As in the systems' own type scales, styles that are already large grow less. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  figure: 1.3,
+  title: 1.4,
+  transcript: 1.4,
+  heading: 1.6,
+  cardTitle: 1.8,
+};
+
 const SHARED_COLORS = {
   onHero: '#FFFFFF',
   onHeroMuted: '#D3ECEF',

@@ -1,6 +1,7 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { createThemedStyles } from '../theme';
 import { SPACING } from '../tokens';
@@ -8,6 +9,8 @@ import { Icon } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const MIN_GRID_TILE_WIDTH = 128;
 
 interface OptionTileProps {
   title: string;
@@ -29,6 +32,7 @@ export function OptionTile({
   isInGrid,
 }: OptionTileProps): ReactNode {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <Touchable
       role={role}
@@ -36,7 +40,11 @@ export function OptionTile({
       accessibilityLabel={subtitle ? `${title}, ${subtitle}` : title}
       onPress={onPress}
       pressedScale={0.98}
-      style={[styles.tile, isInGrid && styles.gridTile, isSelected && styles.selected]}
+      style={[
+        styles.tile,
+        isInGrid && [styles.gridTile, { minWidth: MIN_GRID_TILE_WIDTH * fontScale }],
+        isSelected && styles.selected,
+      ]}
     >
       <Column isFlexible>
         <Text variant="bodyStrong" color={isSelected ? 'primary' : 'text'}>

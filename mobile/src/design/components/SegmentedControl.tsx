@@ -54,16 +54,17 @@ export function SegmentedControl<Value>({
 const useStyles = createThemedStyles(({ colors, scheme }) => ({
   track: {
     flexDirection: 'row',
-    borderRadius: RADIUS.pill,
+    flexWrap: 'wrap',
+    borderRadius: RADIUS.lg,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
-  segment: { flexGrow: 1, flexShrink: 1, minHeight: SIZE.touchTarget, padding: 3 },
+  segment: { flexGrow: 1, maxWidth: '100%', minHeight: SIZE.touchTarget, padding: 3 },
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.pill,
   },
   selectedThumb: {

@@ -2,7 +2,13 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { useTheme } from '../theme';
-import { MAX_FONT_SCALE, TEXT_STYLES, type ColorName, type TextVariant } from '../tokens';
+import {
+  MAX_FONT_SCALE,
+  MAX_FONT_SCALES,
+  TEXT_STYLES,
+  type ColorName,
+  type TextVariant,
+} from '../tokens';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -29,7 +35,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         variantStyles[variant],
         { color: colors[color] },

@@ -60,7 +60,7 @@ export function WelcomeScreen(): ReactNode {
               <WaveMark size={112} />
             </View>
           </View>
-          <Column gap="xs">
+          <Column gap="xs" style={styles.brandText}>
             <Text role="heading" variant="figure" color="onHero" isCentered>
               Evenweek
             </Text>
@@ -103,6 +103,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1 },
   content: { flexGrow: 1, gap: SPACING.xxl, paddingHorizontal: SPACING.xl },
   brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  brandText: { alignSelf: 'stretch' },
   halo: { padding: SPACING.lg, borderRadius: 999, backgroundColor: 'rgba(255, 255, 255, 0.07)' },
   iconTile: {
     width: 40,
