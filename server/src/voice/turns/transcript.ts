@@ -11,9 +11,11 @@ export interface Transcript {
 export const EMPTY_TRANSCRIPT: Transcript = { words: [], alternativeWords: [] };
 
 const UNSURE_CONFIDENCE = 0.8;
-const CERTAIN_CONFIDENCE = 0.99;
+const CERTAIN_CONFIDENCE = 0.95;
 /** Below this mean confidence, about half of the words are wrong. */
 const MIN_CLEAR_CONFIDENCE = 0.87;
+/** A clear utterance may have this many unsure words, and one more for every ten words. */
+const MAX_UNSURE_WORD_COUNT = 2;
 
 function getMeanConfidence(words: readonly RecognizedWord[]): number {
   return words.reduce((sum, word) => sum + word.confidence, 0) / Math.max(1, words.length);
@@ -92,7 +94,11 @@ export function joinTranscripts(first: Transcript, second: Transcript): Transcri
 }
 
 export function isGarbled(words: readonly RecognizedWord[]): boolean {
-  return getMeanConfidence(words) < MIN_CLEAR_CONFIDENCE;
+  const unsureWordCount = words.filter((word) => word.confidence < UNSURE_CONFIDENCE).length;
+  return (
+    getMeanConfidence(words) < MIN_CLEAR_CONFIDENCE ||
+    unsureWordCount > MAX_UNSURE_WORD_COUNT + words.length / 10
+  );
 }
 
 /** Adds the capitals that the recogniser omits. */

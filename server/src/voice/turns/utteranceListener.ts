@@ -18,7 +18,7 @@ const PRE_ROLL_FRAME_COUNT = 12;
 const PLAYBACK_PRE_ROLL_FRAME_COUNT = 8;
 const RECOGNITION_BATCH_FRAME_COUNT = 3;
 /** Partial results lag by up to 400 ms, so the decoder is flushed after this much silence. */
-const PAUSE_SILENCE_MS = 96;
+const PAUSE_SILENCE_MS = 64;
 /** Muting stops the audio, and with it the count of silent frames. */
 const AUDIO_STALL_TIMEOUT_MS = 700;
 

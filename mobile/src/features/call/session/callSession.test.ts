@@ -1,6 +1,6 @@
+import { CallSession } from './callSession';
 import { createFakeCallServices } from '../../../../test/fakes/call';
 import { createReplyEvents, READY_EVENT } from '../../../../test/voiceEvents';
-import { CallSession } from './callSession';
 
 function createCall(syncRecords: () => Promise<void> = async () => undefined) {
   const services = createFakeCallServices();
