@@ -1,4 +1,5 @@
 import { createSave } from '@evenweek/domain';
+
 import {
   buildDoseLog,
   buildMealLog,

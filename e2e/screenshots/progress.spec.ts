@@ -1,4 +1,5 @@
 import { addDaysToDate, createSave, DAY_MS, listDates, type RecordWrite } from '@evenweek/domain';
+
 import {
   buildDoseLog,
   buildMedication,
@@ -103,7 +104,11 @@ test('a free member', async ({ page, openApp }) => {
   await openApp({ path: '/progress', isPremium: false, now: NOW });
   await expect(page.getByText('See what is changing')).toBeVisible();
   await captureScreen(page, 'progress-locked');
-  await page.goto('/symptoms');
+  await page.getByRole('tab', { name: 'Today' }).click();
+  await page.getByRole('button', { name: 'Log vomiting' }).click();
+  await page.getByRole('radio', { name: 'Severe' }).click();
+  await captureScreen(page, 'today-symptom', { height: 1300 });
+  await page.getByRole('button', { name: 'See all symptoms' }).click();
   await page.getByRole('button', { name: 'Log stomach pain' }).click();
   await page.getByRole('radio', { name: 'Severe' }).click();
   await captureScreen(page, 'symptoms-urgent', { height: 1400 });
