@@ -14,7 +14,8 @@ function readPlist(filePath: string): Record<string, unknown> {
 export function checkIosTargets(projectDirectory: string): void {
   const project = IOSConfig.XcodeUtils.getPbxproj(projectDirectory);
   const targetNames = IOSConfig.Target.getNativeTargets(project).map(([, target]) => target.name);
-  assert.deepEqual(targetNames.slice(1).sort(), ['EvenweekWatch', 'ExpoWidgetsTarget']);
+  const appName = IOSConfig.XcodeUtils.getProjectName(projectDirectory);
+  assert.deepEqual(targetNames.sort(), [appName, 'EvenweekWatch', 'ExpoWidgetsTarget']);
 
   const projectText = readFileSync(project.filepath, 'utf8');
   for (const expectedText of [

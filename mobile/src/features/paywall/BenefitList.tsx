@@ -18,7 +18,7 @@ const BENEFITS = [
   {
     icon: Phone,
     tone: 'primary',
-    title: 'Nora, whenever you need her',
+    title: 'Nora, at any hour',
     detail: 'Live calls and unlimited messages',
   },
   {
