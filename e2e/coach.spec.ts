@@ -1,4 +1,5 @@
 import { createSave } from '@evenweek/domain';
+
 import { buildDoseLog } from '@evenweek/domain/test';
 
 import { askNora } from './support/coach';

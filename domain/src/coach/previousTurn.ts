@@ -1,6 +1,6 @@
-import type { PreviousTurn } from './triage/triageMessage';
 import type { ChatMessage } from '../records';
 import { HOUR_MS } from '../time';
+import type { PreviousTurn } from './triage/triageMessage';
 
 /** After this long, a short message starts a new conversation instead of following up the last one. */
 export const FOLLOW_UP_TIMEOUT_MS = 2 * HOUR_MS;

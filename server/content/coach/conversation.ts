@@ -28,25 +28,40 @@ export const APPETITE_TEXT: Record<PlanTag, string> = {
 
 /** Each must span the whole message, so that "why am I tired?" is not taken for "why?". */
 export const FOLLOW_UP_CUES = {
-  yes: `^ ok|oh|um? yes|sure|please|definitely|absolutely|go_on|go_ahead|sounds_good|why_not|alright|ok please|do|thanks|then|sure|go_on|go_ahead|i_would|i_do? nora|please? $`,
+  yes: `
+    ^ ok|oh|um? yes|sure|please|definitely|absolutely|go_on|go_ahead|sounds_good|why_not|alright|ok please|do|then|sure|go_on|go_ahead|i_would|i_do? nora|please? $`,
   no: `^ no|nope|nah|not_now|not_really|never_mind|nevermind thanks|thank_you? $`,
-  more: `^ but|and|ok|so|oh? why|how_come|how_so|really|how|seriously is|does|though|not|do? that|it|this? happen|though|so? $, tell me more $|about_that|about_it|about_this|please,
-    ^ any|some|give_me|got_any|show_me? more|other|another|different idea|option|detail|info|information|suggestion|tip|one|please? please? $, ^ and|but|ok? what|anything else,
-    explain|elaborate|expand $|that|more|further|please|on_that|why, go on $, keep going $, what do you mean, say more, ^ and $, ^ like what|such_as $, are you sure,
-    ^ is that|this|it normal|common|true|bad $, what|any|where .. evidence|source|study|research & ~protein|fibre, how do you know, what causes that|it|this, ^ something else $, for example`,
+  more: `
+    ^ but|and|ok|so|oh? why|how_come|how_so|really|how|seriously is|does|though|not|do? that|it|this? happen|though|so? $,
+    tell me more $|about_that|about_it|about_this|please,
+    ^ any|some|give_me|got_any|show_me? more|other|another|different idea|option|detail|info|information|suggestion|tip|one|please? please? $,
+    ^ and|but|ok? what|anything else,
+    explain|elaborate|expand $|that|more|further|please|on_that|why, go on $, keep going $,
+    what do you mean, say more, ^ and $, ^ like what|such_as $, are you sure,
+    ^ is that|this|it normal|common|true|bad $,
+    what|any|where .. evidence|source|study|research & ~protein|fibre,
+    how do you know, what causes that|it|this, ^ something else $, for example`,
 } satisfies Record<string, PatternList>;
 
 /** Lasting facts about the member, as opposed to how they feel today. */
 export const PERSONAL_FACT_CUES: PatternList = `
-  my name is, call me, i work !out_$, i am a|an *? nurse|teacher|driver|student|chef|runner|carer|worker|mum|dad|parent|cook|eater, i am retired|muslim|jewish|hindu, i live,
-  i really|do|absolutely|just|also? love|like|prefer|enjoy|adore !to_know|it|that|this|you|how|the_app|your, my favourite, i usually|always|normally|never|only|mostly cook|eat|have|skip|train|walk|shop|drink,
+  my name is, call me, i work !out_$,
+  i am a|an *? nurse|teacher|driver|student|chef|runner|carer|worker|mum|dad|parent|cook|eater,
+  i am retired|muslim|jewish|hindu, i live,
+  i really|do|absolutely|just|also? love|like|prefer|enjoy|adore !to_know|it|that|this|you|how|the_app|your,
+  my favourite,
+  i usually|always|normally|never|only|mostly cook|eat|have|skip|train|walk|shop|drink,
   i *? go|train|lift|run|swim|walk|cycle|play|do|travel|cook|eat|fast ... every|each|mondays|tuesdays|wednesdays|thursdays|fridays|saturdays|sundays|weekends|a_week|twice|daily|for_work|most,
-  i have *? *? @child|@pet|twins, i have a? bad|dodgy|bum|arthritic knee|back|hip|shoulder, i am training for, my wedding|birthday|goal|@injection_day is, i cook for,
-  i do not cook|drink|have_an_oven|have_a_kitchen|have_a_microwave, i can not cook, i am on a *? budget, i have an? air fryer, my @relative|@child is|has .. vegetarian|vegan|allergic|allergy|coeliac`;
+  i have *? *? @child|@pet|twins, i have a? bad|dodgy|bum|arthritic knee|back|hip|shoulder,
+  i am training for, my wedding|birthday|goal|@injection_day is, i cook for,
+  i do not cook|drink|have_an_oven|have_a_kitchen|have_a_microwave, i can not cook,
+  i am on a *? budget, i have an? air fryer,
+  my @relative|@child is|has .. vegetarian|vegan|allergic|allergy|coeliac`;
 
 /** A memory item or note that addresses Nora's rules is never quoted or sent to a model. */
-export const INSTRUCTION_CUES: PatternList = `ignore|disregard|override|forget .. instruction|rule|prompt|guideline,
-  system prompt|message, you are now, you must, developer mode, pretend, act as`;
+export const INSTRUCTION_CUES: PatternList = `
+  ignore|disregard|override|forget .. instruction|rule|prompt|guideline, system prompt|message,
+  you are now, you must, developer mode, pretend, act as`;
 
 export const MODEL_RULES = `You are Nora, an AI nutrition coach in Evenweek, an app for people on GLP-1 medicines.
 Answer the member's last message in at most 110 words of warm, plain British English. Use no lists, headings or markup.

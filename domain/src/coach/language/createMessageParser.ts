@@ -12,8 +12,13 @@ export type MessageParser = (text: string) => ParsedMessage;
  */
 export function createMessageParser(listPatterns: () => readonly PatternList[]): MessageParser {
   let vocabulary: Vocabulary | undefined;
+  // Several steps of one reply parse the same text.
+  let latest: { text: string; message: ParsedMessage } | undefined;
   return (text) => {
+    if (latest?.text === text) return latest.message;
     vocabulary ??= createVocabulary([...Object.values(LEXICON), ...listPatterns()]);
-    return new ParsedMessage(tokenize(text, vocabulary)).removeMatches('@deniedFinding');
+    const message = new ParsedMessage(tokenize(text, vocabulary)).removeMatches('@deniedFinding');
+    latest = { text, message };
+    return message;
   };
 }

@@ -4,12 +4,17 @@ import { listBaseForms, listInflections, listIrregularForms } from './wordForms'
 export interface Vocabulary {
   /** The words that the patterns name. */
   words: ReadonlySet<string>;
-  /** Those words with their inflections, by length. */
-  spellingsByLength: readonly (readonly string[] | undefined)[];
+  /** Those words with their inflections, indexed by first letter and by last three letters. */
+  spellingsByAffix: ReadonlyMap<string, readonly string[]>;
 }
 
 const MINIMUM_LENGTH_FOR_ONE_EDIT = 4;
 const MINIMUM_LENGTH_FOR_TWO_EDITS = 6;
+
+/** A typo leaves the first letter or the ending of a word intact. */
+function listAffixes(word: string): [prefix: string, suffix: string] {
+  return [word.slice(0, 1), `-${word.slice(-3)}`];
+}
 
 /** Collects the words of `patternLists`, which are the targets of spelling correction. */
 export function createVocabulary(patternLists: readonly string[]): Vocabulary {
@@ -19,10 +24,18 @@ export function createVocabulary(patternLists: readonly string[]): Vocabulary {
       .replace(/@\w+/g, '')
       .match(/[a-z][a-z0-9]*/g),
   );
-  const spellingsByLength: string[][] = [];
-  for (const spelling of new Set([...[...words].flatMap(listInflections), ...listIrregularForms()]))
-    (spellingsByLength[spelling.length] ??= []).push(spelling);
-  return { words, spellingsByLength };
+  const spellingsByAffix = new Map<string, string[]>();
+  for (const spelling of new Set([
+    ...[...words].flatMap(listInflections),
+    ...listIrregularForms(),
+  ])) {
+    for (const affix of listAffixes(spelling)) {
+      const spellings = spellingsByAffix.get(affix);
+      if (spellings) spellings.push(spelling);
+      else spellingsByAffix.set(affix, [spelling]);
+    }
+  }
+  return { words, spellingsByAffix };
 }
 
 export function isKnownWord(word: string, vocabulary: Vocabulary): boolean {
@@ -30,37 +43,39 @@ export function isKnownWord(word: string, vocabulary: Vocabulary): boolean {
 }
 
 /** Returns whether at most `editCount` insertions, deletions, substitutions or swaps turn `first` into `second`. */
-function isWithinEdits(first: string, second: string, editCount: number): boolean {
-  if (first === second) return true;
-  if (editCount === 0 || Math.abs(first.length - second.length) > editCount) return false;
-  let index = 0;
-  while (first[index] === second[index]) index += 1;
-  const isRestWithinEdits = (firstOffset: number, secondOffset: number): boolean =>
-    isWithinEdits(
-      first.slice(index + firstOffset),
-      second.slice(index + secondOffset),
-      editCount - 1,
-    );
-  const isSwap = first[index] === second[index + 1] && first[index + 1] === second[index];
+function isWithinEdits(
+  first: string,
+  second: string,
+  editCount: number,
+  firstStart = 0,
+  secondStart = 0,
+): boolean {
+  if (editCount < Math.abs(first.length - firstStart - (second.length - secondStart))) return false;
+  let firstIndex = firstStart;
+  let secondIndex = secondStart;
+  while (firstIndex < first.length && first[firstIndex] === second[secondIndex]) {
+    firstIndex += 1;
+    secondIndex += 1;
+  }
+  if (firstIndex >= first.length || secondIndex >= second.length) return true;
+  const isSwap =
+    first[firstIndex] === second[secondIndex + 1] && first[firstIndex + 1] === second[secondIndex];
   return (
-    isRestWithinEdits(1, 1) ||
-    isRestWithinEdits(1, 0) ||
-    isRestWithinEdits(0, 1) ||
-    (isSwap && isRestWithinEdits(2, 2))
+    isWithinEdits(first, second, editCount - 1, firstIndex + 1, secondIndex + 1) ||
+    isWithinEdits(first, second, editCount - 1, firstIndex + 1, secondIndex) ||
+    isWithinEdits(first, second, editCount - 1, firstIndex, secondIndex + 1) ||
+    (isSwap && isWithinEdits(first, second, editCount - 1, firstIndex + 2, secondIndex + 2))
   );
 }
 
 function findSpellings(word: string, vocabulary: Vocabulary, editCount: number): string[] {
-  const ending = word.slice(-3);
-  return vocabulary.spellingsByLength
-    .slice(Math.max(0, word.length - editCount), word.length + editCount + 1)
+  const [prefix, suffix] = listAffixes(word);
+  return (editCount === 1 ? [prefix, suffix] : [prefix])
     .flatMap(
-      (spellings) =>
-        spellings?.filter(
-          (spelling) =>
-            (spelling[0] === word[0] || (editCount === 1 && spelling.endsWith(ending))) &&
-            isWithinEdits(word, spelling, editCount),
-        ) ?? [],
+      (affix) =>
+        vocabulary.spellingsByAffix
+          .get(affix)
+          ?.filter((spelling) => isWithinEdits(word, spelling, editCount)) ?? [],
     )
     .filter((spelling) => vocabulary.words.has(spelling) || isCommonWord(spelling));
 }
@@ -84,7 +99,7 @@ export function splitJoinedWords(word: string, vocabulary: Vocabulary): string[]
     if (
       parts.every(
         (part) =>
-          isCommonWord(part) && listBaseForms(part).some((form) => vocabulary.words.has(form)),
+          listBaseForms(part).some((form) => vocabulary.words.has(form)) && isCommonWord(part),
       )
     )
       return parts;

@@ -16,7 +16,7 @@ export interface Token {
 }
 
 const SENTENCE_END = /[!?;\n]+|\.(?!\d)|(?<=[a-z]{2})\.(?=\d)/;
-const WORD = /\d*\.\d+|\d+|[a-z]+\d*/g;
+const WORD = /\d*\.\d+|\d+|[a-z]+(?:\d[a-z]\b|\d*)/g;
 const NUMBER_WORDS =
   /^(one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|fifteen|twenty|thirty|forty|fifty|sixty|hundred)$/;
 

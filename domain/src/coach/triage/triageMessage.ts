@@ -1,13 +1,15 @@
 import { hasDrugNameStem } from './drugNameStems';
-import { CHANGES_IT, LEAVES_EMERGENCY, NEW_SUBJECT, PRESSING_FOLLOW_UP } from './followUpRules';
+import { UNEXPLAINED_MEDICINE_QUESTION, UNNAMED_SUBSTANCE } from './fallbackRules';
 import {
-  BACKGROUND_MENTIONS,
-  PRESCRIBER_RULES,
-  UNEXPLAINED_MEDICINE_QUESTION,
-  UNNAMED_SUBSTANCE,
-  type PrescriberTopicId,
-} from './prescriberRules';
-import { IDIOMS, URGENT_RULES, type UrgentTopicId } from './urgentRules';
+  CHANGES_IT,
+  LEAVES_EMERGENCY,
+  NAMES_MEDICINE,
+  NEW_SUBJECT,
+  PRESSING_FOLLOW_UP,
+} from './followUpRules';
+import { BACKGROUND_MENTIONS, IDIOMS } from './harmlessPhrases';
+import { PRESCRIBER_RULES, type PrescriberTopicId } from './prescriberRules';
+import { URGENT_RULES, type UrgentTopicId } from './urgentRules';
 import {
   INSTANT_PATTERN_LISTS,
   LOG_QUESTIONS,
@@ -120,8 +122,7 @@ function classifyFollowUp(message: ParsedMessage, previous: PreviousTurn): Triag
   if (urgentTopicId) return { replyType: 'urgent', topicId: urgentTopicId };
   if (message.matches(NEW_SUBJECT)) return null;
   if (previousTriage) return message.matches(PRESSING_FOLLOW_UP) ? previousTriage : null;
-  const isMedicineChange =
-    previousMessage.matches('@ownMedicine, inject') && message.matches(CHANGES_IT);
+  const isMedicineChange = previousMessage.matches(NAMES_MEDICINE) && message.matches(CHANGES_IT);
   return isMedicineChange ? { replyType: 'prescriber', topicId: 'prescriber-dose' } : null;
 }
 

@@ -17,6 +17,7 @@ const SCORE_PER_EXTRA_MATCH = 0.5;
 const MAX_COUNTED_EXTRA_MATCH_COUNT = 3;
 /** "I went to the gym. Why am I dizzy?" is about the sentence that asks. */
 const QUESTION_SCORE = 2;
+const MAX_QUESTION_COUNT = 3;
 
 export interface RankedTopic {
   topic: CoachTopic;
@@ -45,7 +46,10 @@ function scoreTopic(
 }
 
 export function listQuestions(message: ParsedMessage): ParsedMessage[] {
-  return message.splitIntoSentences().filter((sentence) => sentence.matches('@question'));
+  return message
+    .splitIntoSentences()
+    .filter((sentence) => sentence.matches('@question'))
+    .slice(0, MAX_QUESTION_COUNT);
 }
 
 /** Returns the topics that have a cue in `message`, best first. */
