@@ -25,8 +25,8 @@ test('Settings and its pages', async ({ page, openApp }) => {
     ['Food preferences', 'food', 1250],
     ['Units and appearance', 'display'],
     ['Export', 'export'],
-    ['Privacy', 'privacy', 1750],
-    ['Wellness statement', 'wellness'],
+    ['Privacy', 'privacy', 2050],
+    ['Wellness statement', 'wellness', 900],
     ['Credits', 'credits'],
   ] as const) {
     await openRow(page, title);
@@ -94,7 +94,7 @@ test('Import', async ({ page, openApp }) => {
 test('Signing out and deleting the account', async ({ page, context, openApp }) => {
   await openApp({ path: '/settings', isPremium: false });
   await openRow(page, 'Sign out');
-  await expect(page.getByText('Everything is saved')).toBeVisible();
+  await expect(page.getByText('Your logs are saved')).toBeVisible();
   await captureScreen(page, 'sign-out');
   await page.getByRole('button', { name: 'Stay signed in' }).click();
   await context.setOffline(true);

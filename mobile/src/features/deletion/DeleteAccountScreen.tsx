@@ -37,15 +37,23 @@ export function DeleteAccountScreen(): ReactNode {
     setError(undefined);
   }
 
+  const footer = (
+    <>
+      <TextField
+        label={`Type ${CONFIRMATION_WORD} to confirm`}
+        value={confirmation}
+        onChangeText={changeConfirmation}
+        error={error}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        maxLength={20}
+      />
+      <Button label="Delete my account" variant="danger" onPress={requestDeletion} />
+    </>
+  );
   return (
-    <Screen
-      title="Delete account"
-      footer={
-        !isPending && (
-          <Button label="Delete my account" variant="danger" onPress={requestDeletion} />
-        )
-      }
-    >
+    <Screen title="Delete account" footer={!isPending && footer}>
       <PendingDeletionNotice />
       <Text color="textMuted">
         This permanently deletes the account for {email}. It can’t be undone.
@@ -82,18 +90,6 @@ export function DeleteAccountScreen(): ReactNode {
           onPress={() => openUrl(MANAGEMENT_URLS[billing.store])}
         />
       </Notice>
-      {!isPending && (
-        <TextField
-          label={`Type ${CONFIRMATION_WORD} to confirm`}
-          value={confirmation}
-          onChangeText={changeConfirmation}
-          error={error}
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          maxLength={20}
-        />
-      )}
     </Screen>
   );
 }

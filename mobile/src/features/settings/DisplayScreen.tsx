@@ -32,7 +32,7 @@ export function DisplayScreen(): ReactNode {
   return (
     <Screen title="Units and appearance">
       <Card>
-        <CardHeading icon={Ruler} title="Units" subtitle="Your history is shown in these too." />
+        <CardHeading icon={Ruler} title="Units" subtitle="They apply to your history too." />
         <Field label="Weight">
           <SegmentedControl
             accessibilityLabel="Weight"

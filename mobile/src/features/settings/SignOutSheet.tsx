@@ -48,7 +48,7 @@ export function SignOutSheet({
       )}
       {!hasWarning && (
         <Text color="textMuted">
-          Everything is saved to your account. This phone’s copy is removed and reminders stop until
+          Your logs are saved to your account. This phone’s copy is removed and reminders stop until
           you sign in again.
         </Text>
       )}
