@@ -5,8 +5,9 @@ import {
   type Medication,
   type RecordWrite,
 } from '@evenweek/domain';
-import { buildDoseLog, buildMedication } from '@evenweek/domain/test';
 import type { Page } from '@playwright/test';
+
+import { buildDoseLog, buildMedication } from '@evenweek/domain/test';
 
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
@@ -155,4 +156,18 @@ test('earlier doses', async ({ page, openApp }) => {
   await pressButton(page, 'Review doses');
   await page.getByRole('checkbox', { name: /21 Dec/ }).click();
   await captureScreen(page, 'dose-earlier');
+});
+
+test('dose questions', async ({ page, openApp }) => {
+  const step = { id: 'step', medicationId: 'medication', doseMg: 7.5, startDate: '2027-01-04' };
+  const records = [...createCourse([5, 5, 5], 9), createSave('titrationStep', step)];
+  await openApp({ records, now: '2027-01-09T12:00Z' });
+  await pressButton(page, 'Log dose');
+  await page.getByRole('radio', { name: '7.5 mg' }).click();
+  await captureScreen(page, 'dose-step-choice');
+  await pressButton(page, 'Save dose');
+  await captureScreen(page, 'dose-late-or-early');
+  await pressButton(page, /^Late/);
+  await pressButton(page, /^Edit$/);
+  await captureScreen(page, 'dose-edit');
 });
