@@ -6,7 +6,6 @@ import { useState, type ReactNode } from 'react';
 import { Button, Screen, Skeleton } from '@/design';
 import { PremiumGate } from '@/features/premium/PremiumOffer';
 import { PatternSummary } from '@/features/symptoms/PatternCards';
-import { useSymptomPatterns } from '@/features/symptoms/queries';
 
 import { DoseStepsCard } from './DoseStepsCard';
 import { GoalCard } from './GoalCard';
@@ -22,8 +21,7 @@ function ProgressCards({ onAdd }: { onAdd: (type: MeasurementType) => void }): R
   const summary = useProgressSummary();
   const timeline = useTimeline(range);
   const latest = useLatestMeasurements();
-  const patterns = useSymptomPatterns();
-  if (!summary || !timeline || !latest || !patterns) {
+  if (!summary || !timeline || !latest) {
     return (
       <>
         <Skeleton height={480} />
@@ -44,7 +42,8 @@ function ProgressCards({ onAdd }: { onAdd: (type: MeasurementType) => void }): R
       <MeasurementTiles latest={latest} onAdd={onAdd} />
       {summary.weight && <GoalCard summary={summary.weight} />}
       <DoseStepsCard steps={summary.doseSteps} />
-      <PatternSummary patterns={patterns} />
+      {/* It is below the fold, so its queries start only after the cards above are shown. */}
+      <PatternSummary />
     </>
   );
 }

@@ -29,7 +29,7 @@ import {
 
 import { ChipScroller } from './ChipScroller';
 import { describePatternCounts, PatternChart } from './PatternChart';
-import { useSymptomPatterns, type SymptomPatterns } from './queries';
+import { useSymptomPatterns } from './queries';
 
 function getTitle(pattern: SymptomPattern): string {
   return (
@@ -121,11 +121,10 @@ export function PatternExplorer(): ReactNode {
 }
 
 /** Shows the most frequent symptom that has a finding, or else all symptoms, and opens Symptoms. */
-export function PatternSummary({
-  patterns: { axis, overall, bySymptom },
-}: {
-  patterns: SymptomPatterns;
-}): ReactNode {
+export function PatternSummary(): ReactNode {
+  const patterns = useSymptomPatterns();
+  if (!patterns) return <Skeleton height={200} />;
+  const { axis, overall, bySymptom } = patterns;
   if (!hasBars(overall)) {
     return (
       <Card isList>

@@ -34,7 +34,7 @@ export interface SymptomHistoryEntry extends SymptomLog {
 
 const WEEKLY_PATTERN_DAY_COUNT = 84;
 const DAILY_PATTERN_DAY_COUNT = 28;
-export const SYMPTOM_PATTERN_TOPICS: readonly Topic[] = ['symptomLog', 'doseLog', 'medication'];
+const SYMPTOM_PATTERN_TOPICS: readonly Topic[] = ['symptomLog', 'doseLog', 'medication'];
 
 /** Matches the doses from `startDate` on, and the last one before it, from which its days count. */
 export function matchDosesCovering(db: Database, startDate: LocalDate): SQL {
@@ -60,10 +60,7 @@ async function readSymptomLogsFrom(db: Database, startDate: LocalDate): Promise<
   return db.select().from(symptomLogs).where(gte(symptomLogs.localDate, startDate));
 }
 
-export async function readSymptomPatterns(
-  db: Database,
-  today: LocalDate,
-): Promise<SymptomPatterns> {
+async function readSymptomPatterns(db: Database, today: LocalDate): Promise<SymptomPatterns> {
   const allMedications = await db.select().from(medications);
   const medication = findCurrentMedication(allMedications);
   const period = getPeriodEndingOn(

@@ -17,7 +17,7 @@ import {
 import { html, type Markup, type MarkupValue } from './markup';
 import { renderDailyBars, renderWeightChart } from './reportCharts';
 
-/** More doses than this are set in columns, so that a daily medicine still fits one page. */
+/** More doses than this are set in columns, so that a daily medicine does not fill the page. */
 const MAX_SINGLE_COLUMN_DOSE_COUNT = 8;
 const DOSE_COLUMN_COUNT = 3;
 
