@@ -112,7 +112,7 @@ export function LevelCard({ history, summary: { medication, nextDose } }: DoseSt
     <Card style={styles.card}>
       <Column>
         <Row style={styles.header}>
-          <Column isFlexible>
+          <Column isFlexible style={styles.caption}>
             <Text variant="caption" color="textMuted">
               {level && model.series.length > 1 ? level.medication.name : 'Medicine'} level now
             </Text>
@@ -210,6 +210,7 @@ export function LevelCard({ history, summary: { medication, nextDose } }: DoseSt
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs },
   header: { marginTop: -SPACING.sm },
+  caption: { paddingVertical: SPACING.sm },
   estimate: { minHeight: SIZE.touchTarget, justifyContent: 'center' },
   figure: { alignItems: 'baseline', marginTop: -SPACING.md, pointerEvents: 'none' },
   empty: { marginTop: -SPACING.xs },

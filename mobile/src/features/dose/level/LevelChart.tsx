@@ -141,7 +141,7 @@ export function LevelChart({
                 <Text
                   variant="label"
                   color="textMuted"
-                  allowFontScaling={false}
+                  maxFontSizeMultiplier={1}
                   style={styles.gridLabel}
                 >
                   {level * 100}%

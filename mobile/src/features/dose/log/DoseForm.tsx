@@ -15,6 +15,7 @@ import {
   type LocalTime,
 } from '@evenweek/domain';
 import { randomUUID } from 'expo-crypto';
+import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -169,6 +170,7 @@ export function DoseForm({
               key={doseMg}
               role="radio"
               label={formatDose(doseMg)}
+              icon={amountText === String(doseMg) ? Check : undefined}
               isSelected={amountText === String(doseMg)}
               onPress={() => applyEdit({ amountText: String(doseMg) })}
             />

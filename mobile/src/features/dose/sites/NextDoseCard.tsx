@@ -15,14 +15,14 @@ import { listRecentSites } from './recentSites';
 
 const DIAGRAM_SCREEN_SHARE = 0.37;
 const MAX_DIAGRAM_WIDTH = 160;
+/** At the default text size. Larger text moves the list below the diagram. */
+const SITE_TEXT_WIDTH = 115;
 
 export function NextDoseCard({ history, summary }: DoseState): ReactNode {
   const styles = useStyles();
   const today = useToday();
-  const diagramWidth = Math.min(
-    MAX_DIAGRAM_WIDTH,
-    useWindowDimensions().width * DIAGRAM_SCREEN_SHARE,
-  );
+  const { width, fontScale } = useWindowDimensions();
+  const diagramWidth = Math.min(MAX_DIAGRAM_WIDTH, width * DIAGRAM_SCREEN_SHARE);
   const { nextSite } = summary;
   const recentSites = listRecentSites(history.doses);
   return (
@@ -39,13 +39,13 @@ export function NextDoseCard({ history, summary }: DoseState): ReactNode {
         </Column>
       </Row>
       {nextSite && (
-        <Row gap="lg">
+        <Row gap="lg" isWrapping style={styles.sites}>
           <BodyDiagram
             width={diagramWidth}
             highlightedSite={nextSite}
             recentSites={recentSites.map(({ site }) => site)}
           />
-          <Column gap="md" isFlexible>
+          <Column gap="md" style={[styles.siteText, { flexBasis: SITE_TEXT_WIDTH * fontScale }]}>
             <Column
               accessible
               aria-label={`Next injection site: ${SITE_LABELS[nextSite]}`}
@@ -66,7 +66,7 @@ export function NextDoseCard({ history, summary }: DoseState): ReactNode {
             {recentSites.map(({ site, localDate }, index) => (
               <Row key={site}>
                 <View aria-hidden style={styles.rank}>
-                  <Text variant="label" allowFontScaling={false}>
+                  <Text variant="label" maxFontSizeMultiplier={1}>
                     {index + 1}
                   </Text>
                 </View>
@@ -87,6 +87,8 @@ export function NextDoseCard({ history, summary }: DoseState): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  sites: { justifyContent: 'center' },
+  siteText: { flexGrow: 1 },
   rank: {
     width: 20,
     height: 20,
