@@ -23,7 +23,8 @@ test('describing and editing a meal', async ({ page, openApp }) => {
   await captureScreen(page, 'meal-result-options', { height: 1500 });
 
   await page.getByRole('button', { name: 'Add a food' }).click();
-  await page.getByRole('textbox', { name: 'Food name' }).fill('cottage');
+  await expect(page.getByRole('textbox', { name: 'Food name' })).toBeFocused();
+  await page.keyboard.type('cottage');
   await expect(page.getByText('Cottage cheese', { exact: true })).toBeVisible();
   await captureScreen(page, 'meal-search');
 

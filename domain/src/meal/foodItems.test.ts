@@ -67,6 +67,7 @@ describe('formatPortionCount', () => {
   it.each([
     [0.5, 'cup', '½ cup'],
     [10.5, 'slice', '10½ slices'],
+    [0.5, 'whole', 'Half'],
     [2, 'whole', '2 whole'],
     [2, 'patty', '2 patties'],
     [1.2, 'glass', '1.2 glasses'],

@@ -67,6 +67,7 @@ function pluralizeLabel(label: string): string {
 
 /** Formats "½ cup", "2 slices" or "1.2 servings". */
 export function formatPortionCount({ portion, count }: PortionCount): string {
+  if (portion.label === 'whole' && roundTo(count, 1) === 0.5) return 'Half';
   const countText = formatNumber(count, 1).replace(/(^0)?\.5$/, '½');
   return `${countText} ${roundTo(count, 1) > 1 ? pluralizeLabel(portion.label) : portion.label}`;
 }

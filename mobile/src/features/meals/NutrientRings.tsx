@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Column, ProgressRing, Row, Text } from '@/design';
 
-const RING_SIZE = 80;
+const RING_SIZE = 76;
 const RINGS = [
   { key: 'proteinG', label: 'Protein', unit: 'g', tone: 'protein' },
   { key: 'fibreG', label: 'Fibre', unit: 'g', tone: 'fibre' },

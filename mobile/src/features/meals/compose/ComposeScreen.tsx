@@ -50,14 +50,15 @@ function findDescriptionError(description: string): string | undefined {
 }
 
 function DescribePhotoNotice({ isLocked }: { isLocked: boolean }): ReactNode {
+  const premiumNote = isLocked ? ' With Premium, the photo alone is enough.' : '';
   return (
     <Notice
       title="Add a few words"
-      message="Say what’s on the plate to get its protein and fibre. The photo stays with your meal."
+      message={`Say what’s on the plate to get its protein and fibre. The photo stays with your meal.${premiumNote}`}
     >
       {isLocked && (
         <Button
-          label="Analyse photos with Premium"
+          label="See Premium"
           icon={Sparkles}
           variant="outline"
           isCompact
@@ -180,7 +181,7 @@ export function ComposeScreen({ draft, updateDraft, mealTime }: ComposeScreenPro
               ? `What did you eat (${formatRelativeDate(mealTime.date, today)})?`
               : 'What did you eat?'
           }
-          placeholder="Two eggs and toast, half an avocado…"
+          placeholder="Two eggs and toast…"
           multiline
           autoFocus={!draft.hasPhoto}
           submitBehavior="blurAndSubmit"

@@ -37,14 +37,14 @@ export function FoodForm({ initialItem, onSubmit }: FoodFormProps): ReactNode {
     name: keyof FoodFormValues,
     label: string,
     suffix: string,
-    placeholder?: string,
+    hint?: string,
   ): ReactNode {
     return (
       <Column isFlexible>
         <NumberField
           label={label}
           suffix={suffix}
-          placeholder={placeholder}
+          hint={hint}
           isInteger={name === 'kcal'}
           value={values[name]}
           error={errors[name]}
