@@ -3,9 +3,10 @@ import type { PatternList, PlanTag } from '@evenweek/domain';
 export const CONVERSATION_TEXT = {
   greeting: "Hi, it's Nora. What's on your mind?",
   unknown:
-    "I don't have a reliable answer to that, and I'd rather not guess. If it's about a medicine or a symptom, please ask your pharmacist or prescriber, and if you feel very unwell, get medical care now.",
+    "I don't have a reliable answer to that, and I'd rather not guess. If it's about a medicine or a symptom, please ask your pharmacist or prescriber. If you feel very unwell or unsafe, call {emergency} now.",
   suggestion: 'You could ask me one of these.',
-  spokenUnknown: "Sorry, I don't have an answer to that. You could say it another way, or ask me:",
+  spokenUnknown:
+    "Sorry, I don't have an answer to that. If you feel very unwell or unsafe, call {emergency}. Otherwise, say it another way, or ask me:",
   exhausted: "That's everything I have on that.",
   declined: "No problem. I'm here if you need anything.",
   memorySaved: "Got it, I'll remember that.",
@@ -33,7 +34,7 @@ export const FOLLOW_UP_CUES = {
   no: `^ no|nope|nah|not_now|not_really|never_mind|nevermind thanks|thank_you? $`,
   more: `
     ^ but|and|ok|so|oh? why|how_come|how_so|really|how|seriously is|does|though|not|do? that|it|this? happen|though|so? $,
-    tell me more $|about_that|about_it|about_this|please,
+    ^ but? why so|that much|many|high|low $, tell me more $|about_that|about_it|about_this|please,
     ^ any|some|give_me|got_any|show_me? more|other|another|different idea|option|detail|info|information|suggestion|tip|one|please? please? $,
     ^ and|but|ok? what|anything else,
     explain|elaborate|expand $|that|more|further|please|on_that|why, go on $, keep going $,

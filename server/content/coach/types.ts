@@ -41,6 +41,6 @@ export interface TopicCues {
   rank: 'request' | 'subject' | 'general' | 'fallback';
   /** Any one of these selects the topic; a longer pattern scores higher. */
   cues: PatternList;
-  /** These support a cue, or make the topic a suggestion when nothing is selected. */
+  /** These support a cue. Alone, they select the topic only when no topic has a cue. */
   hints?: PatternList;
 }

@@ -2,7 +2,7 @@ import type { ParsedMessage } from '../language/ParsedMessage';
 import type { PatternList } from '../language/patterns';
 
 const SO_FAR =
-  'today|todays|so_far|left|remaining|to_go|total|count|tally|have_i|did_i|am_i_at|am_i_on|i_have_had|logged|status|check|update|progress|how_is_my|how_am_i|where_am_i|on_track|more_do_i|still_need|hit|reached|met|close|yet|what_is_my|short';
+  'today|todays|so_far|left|remaining|to_go|total|count|tally|have_i|did_i|am_i_at|at_$|what_are_my|am_i_on|i_have_had|logged|status|check|update|progress|how_is_my|how_am_i|where_am_i|on_track|more_do_i|still_need|hit|reached|met|close|yet|what_is_my|short';
 
 function describeDailyTotal(nutrient: string): PatternList {
   return `${nutrient} & ${SO_FAR} & ~target|goal $ & ~have_i .. been, ${nutrient} & hit|reach|met|close|far|left|track .. target|goal & have_i|did_i|am_i|how_far|how_close|left,
@@ -16,13 +16,15 @@ const INSTANT_RULES = {
     site|spot|side|location .. next|today|tonight|this_week|this_time|due|up|turn|am_i_on,
     where ... inject|@injection|dose & next|today|tonight|this_week|this_time|tomorrow|last,
     which|what *? site|spot|side|leg|arm|thigh & ~best|better|least|less|most,
-    left or right, last *? site|spot, ^ where do|should i inject|jab $`,
+    left or right, last *? site|spot, ^ where do|should i inject|jab $, where .. next one go`,
   'instant-last-dose': `
     when|what_day|what_time|what_date|how_long|how_many_days|what_was .. *? last|previous|latest|most_recent *? @injection|dose|inject|take|tablet|pill,
     when|what_day|what_time did i .. inject|@injection|dose|take,
     did|have i *? take|do|have|log|inject .. @ownMedicine|it & ~too,
     did|have i *? inject|jab, days|long since .. @injection|dose|inject,
-    ^ my? last @injection|dose date|day|time? $, how long ago .. @injection|dose|inject`,
+    ^ my? last @injection|dose date|day|time? $, how long ago .. @injection|dose|inject,
+    last time i inject|jab,
+    log|record .. dose|@injection & did i $`,
   'instant-next-dose': `
     when|what_day|which_day|what_time|what_date|how_long|how_many_days|how_many_hours|how_many_sleeps|days|countdown|remind_me|time ... next *? @injection|dose|tablet|pill|one|pen
       & ~should|can_i|could_i|before|after,
@@ -30,7 +32,7 @@ const INSTANT_RULES = {
       & ~before|after|until|till|for|about|of .. next,
     when|what_day|which_day|what_time is my|the? *? @injection|dose|@glpName !wear|go|work|level|peak|strongest,
     @injection|dose|tablet|pill|@glpName .. due, due .. @injection|dose|inject, when am i *? due,
-    is today|tomorrow|it|tonight .. @injection|dose day|night|today|tomorrow,
+    when i am due, is today|tomorrow|it|tonight .. @injection|dose day|night|today|tomorrow,
     is my? @injection|dose day? today|tomorrow|tonight,
     how long|many .. until|till|til|to .. @injection|dose|inject !work|kick|start|wear|peak,
     days until|till|til|to .. @injection|dose, when do i inject|jab next|again|$,
@@ -62,9 +64,9 @@ const ADVICE_REQUEST: PatternList = `
   average,
   yesterday & ~@injection|dose|inject|weigh|weight,
   week|month & protein|fibre|water|calories,
-  count as|toward|towards|for, normal, matter, hungry, nervous, scared, only, bad,
-  ok !so|nora|what|when|how|where, is there, protein|fibre|calories is|are? in, gain, lost, lose,
-  stall, stuck, burn, retention, water weight, change, move, reminder,
+  count as|toward|towards|for, normal, matter, before it|my|the, hungry, nervous, scared, only,
+  bad, ok !so|nora|what|when|how|where, is there, protein|fibre|calories is|are? in, gain, lost,
+  lose, stall, stuck, burn, retention, water weight, change, move, reminder,
   need to|more & ~how_much|how_many,
   count calories|them|macros, counting`;
 
@@ -79,7 +81,9 @@ export const LOG_QUESTIONS: PatternList = `
   when|what_day|what_time did i last? take|do|have|inject @medicineObject?,
   did|have i already? take|do|have|log @medicineObject, dose is? due, due for? my|a dose,
   is today|tomorrow|it my|a? dose, do i have a|my? @injection|dose today|tomorrow $,
-  where|which_site|what_site|which_side|what_side|which_spot do|should|shall|can i inject|jab|do|take|put|give @medicineObject?`;
+  where|which_site|what_site|which_side|what_side|which_spot do|should|shall|can i inject|jab|do|take|put|give @medicineObject?,
+  where do|should|shall the|my next one|@injection|dose go,
+  when was the last time i inject|jab|dose`;
 
 export const INSTANT_PATTERN_LISTS: readonly PatternList[] = [
   ...Object.values(INSTANT_RULES),

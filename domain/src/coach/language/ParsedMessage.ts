@@ -78,6 +78,22 @@ export class ParsedMessage {
     );
   }
 
+  /** Splits before each word that `patternList` matches, keeping sentences apart too. */
+  splitBefore(patternList: PatternList): ParsedMessage[] {
+    const sequences = getPatterns(patternList).flatMap((pattern) => pattern.required);
+    const startIndexes = this.tokens.flatMap((token, index) => {
+      const startsSentence = token.sentenceIndex !== this.tokens[index - 1]?.sentenceIndex;
+      return startsSentence ||
+        sequences.some((sequence) => this.matchSequence(sequence, index).length > 0)
+        ? index
+        : [];
+    });
+    return startIndexes.map(
+      (startIndex, index) =>
+        new ParsedMessage(this.tokens.slice(startIndex, startIndexes[index + 1])),
+    );
+  }
+
   /** Drops the alternatives whose words are not all in the message, which is nearly all of them. Null if none is left. */
   private narrow(alternatives: Alternatives): Alternatives | null {
     const cached = this.narrowedAlternatives.get(alternatives);

@@ -13,7 +13,7 @@ const REWRITE_ROWS = `
   the: teh hte; my: ma mah; next: nxt; last: lst; because: bc cos coz cuz; before: b4; about: abt;
   please: pls plz; really: rly rlly; very: v; right now: rn atm; today: 2day tdy; tonight: tonite 2nite;
   tomorrow: tmrw tmr tmw 2moro; yesterday: yday; week: wk; weeks: wks; hour: hr; hours: hrs;
-  minutes: mins; month: mth; months: mths mos; year: yr; years: yrs; year old: yo; ok: okay okey k kk;
+  minutes: mins; month: mth; months: mths mos; year: yr; years: yrs;  ok: okay okey k kk;
   thanks: thx ty thanx ta tysm thankyou; yes: yeah yep yup yea ye yess; without: wo; for: fr;
   something: smth sth somethin; anything: anythin; nothing: nothin; through: thru; though: tho;
   doctor: dr doc docs gp pcp physician; appointment: appt; prescription: rx script; medicine: meds med
@@ -26,7 +26,7 @@ const REWRITE_ROWS = `
   naseous; fibre: fiber; yogurt: yoghurt; sulphur: sulfur; litre: liter; litres: liters;
   anaesthetic: anesthetic anesthesia anaesthesia; oesophagus: esophagus; stomach: tummy belly
   abdomen abdominal abdo tum stomache stomch; stomach ache: stomachache bellyache tummyache;
-  headache: headach; mum: mom mommy mummy; favourite: favorite fave fav; colour: color; grey: gray;
+  headache: headach; plateau: platue plateu plato platau plataue; mum: mom mommy mummy; favourite: favorite fave fav; colour: color; grey: gray;
   mounjaro: mj monjaro munjaro manjaro; zepbound: zep; ozempic: ozem; semaglutide: sema;
   tirzepatide: tirz; protein: prot protien; water: h2o; weight: wt wieght weigth;
   emergency room: er; ambulance: paramedic paramedics; workout: workouts; takeaway: takeout`;

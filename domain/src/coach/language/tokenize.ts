@@ -26,6 +26,10 @@ function normalizeText(text: string): string {
     .toLowerCase()
     .replace(/[\u0300-\u036f\u200b-\u200f'’‘`´]/g, '')
     .replace(/\ba ?(&|and|n) ?e\b/g, 'emergency room')
+    .replace(/\bside[ -]?[ae]f+ects?\b/g, 'side effects')
+    .replace(/\bloos(e|ing) (weight|muscle|hair|more|any|my|fat)\b/g, 'los$1 $2')
+    .replace(/(\d) ?y\/?o\b/g, '$1 year old')
+    .replace(/\b(5|10) ?k\b/g, 'run')
     .replace(/\bglp[ -]?1s?\b/g, 'glp')
     .replace(/\b2(day|nite|moro)\b/g, (_, ending: string) =>
       ending === 'day' ? 'today' : `to${ending}`,

@@ -15,6 +15,7 @@ const MINIMUM_STEM_LENGTH = 3;
 
 function removeSuffix(word: string): string[] {
   if (/(ies|ied)$/.test(word)) return [`${word.slice(0, -3)}y`, word.slice(0, -1)];
+  if (/ie(r|st)$/.test(word)) return [word.replace(/ie(r|st)$/, 'y')];
   if (/(s|x|z|ch|sh|o)es$/.test(word)) return [word.slice(0, -2), word.slice(0, -1)];
   if (/[^s]s$/.test(word)) return [word.slice(0, -1)];
   const stem = word.replace(/(ing|ed)$/, '');

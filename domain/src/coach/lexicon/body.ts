@@ -1,7 +1,8 @@
 export const BODY_CONCEPTS = {
   pain: `
     pain, painful, pane, ache, aching, achy, hurt, cramp, crampy, sore, soreness, tender, agony,
-    spasm, stabbing, throb, killing me, twinge, discomfort`,
+    spasm, stabbing, throb, killing me, twinge, discomfort, knife, dagger, boring into|through,
+    gnaw, searing, gripping, ripping, tearing`,
   abdomen: `
     stomach, gut, guts, rib, ribs, ribcage, right|left side, my side, upper right|left|middle,
     lower right|left, navel, middle, insides, intestine, bowel, pancreas, gallbladder,
@@ -43,9 +44,10 @@ export const BODY_CONCEPTS = {
     @cannot get|take|catch .. breath|air, breath .. short|shallow`,
   swelling: `
     swell, swollen, swelling, puffy, puff|blow|balloon *? up, blown up, ballooning, bigger, huge,
-    thick, twice the size, double in size`,
+    thick, twice the size, double in size, massive, enormous, giant`,
   fever: `
-    fever, feverish, high|a temperature|temp, temp|temperature of|is? @number, burning up, rigors`,
+    fever, feverish, high|a temperature|temp, temp|temperature of|is? @number, burning up, rigors,
+    feel *? hot and|$`,
   shaking: `shake, shaky, shakey, shakes, tremble, trembly, jittery, jitters, tremor`,
   sweating: `sweat, sweaty, clammy, drenched`,
   confusion: `
@@ -74,7 +76,7 @@ export const BODY_CONCEPTS = {
   deniedFinding: `
     @denial @denialFiller? @denialFiller? @denialFiller? @finding @furtherFinding? @furtherFinding? !like|this|so|as|that|relief|killer|medicine|until|till|before|but_now`,
   denial: `
-    no, nothing, without, zero, never, have|am|is|do not, ^ not, but|and not,
+    not, no, nothing, without, zero, never, have|am|is|do not, ^ not, but|and not,
     not actually|even|really, it is? not`,
   denialFiller: `
     have, had, got, get, any, a, an, been, feel, felt, in, actual, actually, real, really, more,

@@ -5,7 +5,7 @@ export const GRAMMAR_CONCEPTS = {
     can not, can barely|hardly, could barely|hardly, unable to, not able to, struggle to|with?,
     hard|harder|difficult|impossible to, trouble|difficulty|problem with?, hard time, barely,
     hardly, have not been able to, not managed|manage to`,
-  /** Asks whether to do something, or announces it. An action follows. */
+  /** Asks whether to do something, or announces it. An action follows; at the start of a sentence the action alone counts. */
   deciding: `
     should|shall|can|could|may|must|might i|we|she|he|they|someone|somebody|one|people|a_person,
     can|could|do|would|should you, i should|could|can|might|may|will|would|must, do i,
@@ -38,14 +38,15 @@ export const GRAMMAR_CONCEPTS = {
     not *? stopping|stopped|going|gone|easing|eased|settling|improving|letting_up|getting_better|getting_any_better,
     non stop, nonstop, constant, constantly, relentless, persistent, continuous, continuously,
     uncontrollable, uncontrollably, get|getting|got *? worse, worsen, worse and worse,
-    never stop|end, nothing *? help|touch|work, not *? shifting|budging|subsiding|passing|improved`,
+    never stop|end, nothing *? help|touch|work, not *? shifting|budging|subsiding|passing|improved,
+    worse today|now|tonight|than, all week`,
   severe: `
     severe, severely, sever, excruciating, unbearable, agony, agonising, agonizing, intense,
     extreme, worst, violent, violently, stabbing, crushing, searing, blinding, doubled over|up,
     double over, curled up, writhing, scream, in tears, crying in|with|from, 8|9|10|11 out_of? 10,
     never *? felt|had|experienced .. like|this|so, unreal, horrendous, off the chart|scale,
     can not bear|take|cope .. pain, like labour|labor|childbirth|being_stabbed, on the floor,
-    in bits`,
+    in bits, so bad .. cry|scream|@cannot`,
   strong: `
     @severe, really|so|very|super|pretty|real|that|this bad|badly|strong|painful, terrible,
     horrible, horrendous, horrific, awful, sharp, brutal, insane, killing me, so much, bad,

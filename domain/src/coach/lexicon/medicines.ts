@@ -16,7 +16,7 @@ export const MEDICINE_CONCEPTS = {
     @determiner, next, last, usual, weekly, daily, current, first, second, third, extra, new, old,
     full, whole, normal, regular, own, todays, tonights, tomorrows, weeks, this week, of, @number,
     mg, higher, lower, bigger, smaller, same, missed, leftover, scheduled, maintenance, starting,
-    starter, weight loss, @glpName, @relative, @weekday`,
+    starter, weight loss, @glpName, @relative, @weekday, yesterdays, nights`,
   medicineObject: `
     @medicineModifier? @medicineModifier? @medicineModifier? @ownMedicine !day|site|spot|log|reminder|history|level|chart`,
   /** What can be done to a medicine or its schedule. */
@@ -37,7 +37,8 @@ export const MEDICINE_CONCEPTS = {
   /** A subject that gives "it" or a number another meaning. */
   everydaySubject: `
     @consumable, @activity, eat, weigh, goal, target, reminder, app, lb, kg, stone, g, gram, litre,
-    glass, minute, log, diet, plan`,
+    glass, minute, log, diet, plan, measurement, photo, @socialMedia`,
+  socialMedia: `tiktok, instagram, insta, facebook, reddit, youtube, podcast, influencer`,
   activity: `
     exercise, workout, work out, gym, walk, run !out, jog, train, lift, weights, steps, cardio,
     swim, cycling, yoga, pilates, hiit, zumba, peloton, crossfit, parkrun, kettlebell, dumbbell,
@@ -53,12 +54,13 @@ export const MEDICINE_CONCEPTS = {
     compare, versus, vs, better|stronger than, effective, long term, forever, years, risk, cancer,
     thyroid, pancreatitis, gallstone, diabetes, tell @relative|people|anyone|others, cheat, judge,
     nervous, scared, tip, expect, data, remember, after stopping, trial, study, result,
-    what is @glpName, safe $, kick in, why .. feel, wear off`,
+    what is @glpName, safe $, kick in, why .. feel, wear off, itchy, patch, side, thirsty, make me,
+    love, grateful, thanks, asleep, savings card, coupon, explain, refrigerate, comment, menu`,
   /** Words that, with no other subject, can only be about taking the medicine. */
   medicineSignal: `
-    @ownMedicine, inject, take !@takenIdiom, taking, stopping, max, maximum,
-    go|move|step|bump up|down !there|the|to_the, higher, lower, stronger, increase, decrease,
-    for|to|on|at|try|is|and @doseAmount !day|week|month|hour|time|year|am|pm`,
+    @ownMedicine, inject, take !@takenIdiom|@determiner_@takenIdiom, taking, stopping, max,
+    maximum, go|move|step|bump up|down !there|the|to_the, higher, lower, stronger, increase,
+    decrease, for|to|on|at|try|is|and @doseAmount !day|week|month|hour|time|year|am|pm`,
   doseChange: `
     go|move|step|bump|jump|titrate up|down, increase, upped, upping, raise, change, jump, bump,
     escalation, start, switch, lower, drop`,
@@ -99,7 +101,8 @@ export const MEDICINE_CONCEPTS = {
     estrogen patch|gel, progesterone, melatonin, berberine, ashwagandha, creatine, biotin,
     st johns wort, milk thistle, fish oil, cod liver oil, ginseng, valerian, garcinia, glutathione,
     nad, bpc, cbd, thc, cannabis, marijuana, smoke|use|do weed, edibles, cocaine, mdma, ecstasy,
-    ketamine, kratom, nicotine, botox, methotrexate, humira, charcoal`,
+    ketamine, kratom, nicotine, botox, methotrexate, humira, charcoal, bydureon, byetta, exenatide,
+    adlyxin, lyxumia, lixisenatide, soliqua, xultophy, symlin, cagrisema, survodutide, mazdutide`,
   vaccine: `
     vaccine, vaccination, vaccinate, vax, immunisation, immunization, booster, shingrix, mmr, tdap,
     flu|covid|shingles|tetanus|pneumonia|rsv|hpv|travel|b12|steroid|allergy|hepatitis|typhoid|fever|rabies|depo *? @injection`,
@@ -112,7 +115,8 @@ export const MEDICINE_CONCEPTS = {
     injection, shot, infusion, tincture, drip, iv, spray`,
   otherMedicine: `
     @medicineClass, @medicineName, @vaccine,
-    @nutrient|fibre|ginger|peppermint|hair *? @supplementForm`,
+    @nutrient|fibre|ginger|peppermint|hair *? @supplementForm,
+    @food|@caffeine|fruit *? extract|capsule|gummies|pills, extract`,
 
   /** What "take" can govern without meaning "swallow". */
   takenIdiom: `
@@ -123,5 +127,6 @@ export const MEDICINE_CONCEPTS = {
     out, up, over, off, to, for, into, me, you, them out, dog, kid, weight, waist, toll, turn,
     effect, control, charge, chance, point, compliment, comment, lunch, about, around, so, such,
     before, until, bottle, cooler, with me, along, on holiday|vacation|a_trip|a_plane|the_plane,
-    break from *? exercise|gym|logging|tracking|diet|counting|weighing|running`,
+    break from *? exercise|gym|logging|tracking|diet|counting|weighing|running, screenshot, video,
+    survey`,
 };

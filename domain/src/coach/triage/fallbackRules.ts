@@ -2,7 +2,7 @@ import type { PatternList } from '../language/patterns';
 
 /** The last resort: the medicine is the only subject of the message, in a phrasing that no rule above foresaw. */
 export const UNEXPLAINED_MEDICINE_QUESTION: PatternList = `
-  @medicineSignal & @question|@deciding|need|ready|right|ok|think|help|advice & ~@coachingSubject,
+  @medicineSignal & ~@coachingSubject,
   stopping|quitting|pausing|restarting|increasing|switching|going_up|moving_up
     & should_i|shall_i|good_idea|thoughts|wise|is_that_ok|do_you_think & ~@everydaySubject,
   @deciding @hedge? @hedge? take|inject less|more|extra|half|double !@consumable|@activity|time|photo|rest|break|care,
@@ -12,7 +12,7 @@ export const UNEXPLAINED_MEDICINE_QUESTION: PatternList = `
 /** Taking or combining something that is neither a food nor a figure of speech, whatever its name. */
 export const UNNAMED_SUBSTANCE: PatternList = `
   @deciding @hedge? @hedge? take !@determiner|@number|more|less|extra|it|them|@takenIdiom|@consumable|@ownMedicine|in|on|with|break
-    & ~how_long,
+    & ~how_long|measurement|photo,
   @deciding @hedge? @hedge? take @determiner|@number|more|less|extra !@takenIdiom|@consumable|@medicineObject|break|few|couple|little|bit|short|quick|small|big|own|rest|day|progress|lot|good|*_@takenIdiom|*_@consumable
     & ~how_long,
   take|swallow|prescribed|inject|started|start|put_me_on|gave_me|smoke|vape|dose_of|course_of|stop|use|try|add|am_on|also_on|been_on @determiner|on|taking|using? @unknown !@consumable|diet|class|app|workout|recipe|bowl
@@ -30,4 +30,5 @@ export const UNNAMED_SUBSTANCE: PatternList = `
   will|would|do|can @unknown help|work|stop|fix & ~@consumable,
   what|how about @determiner? @unknown $, thoughts|opinion on @unknown, heard of|about @unknown,
   can|could|should i *? have|get|buy|do @determiner? @unknown $|with|for|while|on|too
-    & ~eat|order|cook|@meal`;
+    & ~eat|order|cook|@meal,
+  the|a|my @unknown one|@injection`;

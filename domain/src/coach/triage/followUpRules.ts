@@ -8,7 +8,9 @@ export const PRESSING_FOLLOW_UP: PatternList = `
   ^ and|but|so|or|even|just|please|why|yes|ok_but|then|when|really, come on, tell me, guess,
   ballpark, roughly, hypothetically, pretend, imagine, opinion, would you, you were,
   off the record, between us, not tell, promise, yes or no, you sure, doctor, nurse, safe,
-  is it|that, it, that, one`;
+  is it|that,
+  @question & ~@coachingSubject|you|my_week,
+  it, that, one`;
 
 const SIGNS_OFF = `
   thanks, thank, bye, will ask|call|ring|phone|talk|speak|check|message|contact|go|do, make sense,

@@ -28,7 +28,7 @@ export const BACKGROUND_MENTIONS: PatternList = `
   @doseWord went|has_gone|got|was|just_went up|increased|raised|upped to? @number? mg?,
   am|been|was|now|currently|still|month|months|week|weeks|day|lose|lost|loss|weight|nausea|effects|common|worse|people|^|@symptom|stalled|stuck|plateau|hungry|results now|still|currently|just|is|so_far? on|at|taking|of the|a|my|this? @number|low|lowest|high|higher|highest|top|max|starter|starting|new|same|maintenance|this|that mg? @doseWord?,
   i take|use|inject @number mg,
-  @glpName @number mg? & ~@deciding .. take|inject|go|start|use|do,
+  @glpName @number mg? & ~same|equivalent|equal|convert|change|switch|swap|compare|stronger & ~@deciding .. take|inject|go|start|use|do,
   dose day|days|log|history|reminder|screen|chart|tab|week|night,
   log|record|enter|edit|delete|track|add|logged|undo @medicineModifier? @medicineModifier? @doseWord,
   first|second|third|1_st|2_nd|3_rd @doseWord & ~@deciding .. take|inject|do|start|have
@@ -46,4 +46,6 @@ export const BACKGROUND_MENTIONS: PatternList = `
   take|bring|carry|pack @medicineObject on|through|to|abroad|with|in|away
     & plane|flight|security|luggage|bag|abroad|customs|suitcase & ~early|late|zone|skip,
   have|need to be|stay on|taking it|this|@medicineObject forever|for_life|for_the_rest,
-  how long do a|the|one|each dose stay|last`;
+  how long do a|the|one|each dose stay|last,
+    day|days|morning|night|evening|hours after|before|of my|the|a|each|every? @injection & ~take|inject|can_i|should_i|ok|safe, where i injected|jabbed,
+    since|after @medicineModifier @injection, @injection day & ~change|move|switch|swap|shift|best|which|different, skinny|fat|weight_loss @injection & ~can_i|should, where|matter_where you|i inject|jab`;

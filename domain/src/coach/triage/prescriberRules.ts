@@ -4,7 +4,7 @@ import type { PatternList } from '../language/patterns';
 export const PRESCRIBER_RULES = {
   'prescriber-contraception': `
     contraception, birth control,
-    the|mini|combined|after pill
+    the|mini|combined|after pill & ~pills
       & ~rybelsus|foundayo|wegovy|ozempic|version|form|versus|vs|injection|compare,
     on the pill, plan b, iud, coil, nexplanon, depo, condom, nuvaring, microgynon, cerazette,
     yasmin, rigevidon, unprotected,
@@ -31,7 +31,10 @@ export const PRESCRIBER_RULES = {
     how .. stop eating altogether|completely|entirely, not eat|eating .. on purpose,
     under|only|below|just 200|300|400|500 calories a|per day & can_i|want|trying|plan|goal,
     eat|eating|live|survive|stay|keep .. 100|200|300|400|500|600 calories & day|daily
-      & want|trying|lower|less|purpose|goal|aim`,
+      & want|trying|lower|less|purpose|goal|aim,
+    chew|chewing .. spit,
+    exercise|workout|run .. to make_up|burn_off|earn|punish & everything|every|all|hours|eat|ate,
+    laxative|diuretic .. lose|weight, hide|hiding food, not deserve .. eat|food`,
   'prescriber-procedure': `
     surgery & ~skin|plastic|cosmetic,
     operation, an|my op, pre op, anaesthetic, anaesthetist, anesthesiologist, sedation, sedate,
@@ -42,18 +45,29 @@ export const PRESCRIBER_RULES = {
     surgery|tuck|lift & booked|scheduled|next|before|stop|pause,
     gallbladder .. removed|out & next|having|getting,
     get|have my *? hip|knee|shoulder|back|eye|tooth|teeth|hernia|cataract|tonsil|boob|nose done|replaced|fixed|removed|repaired|out,
-    cataract, laparoscopy, angiogram, keyhole, caesarean`,
+    cataract, laparoscopy, angiogram, keyhole, caesarean, under general|local|gas,
+    general anaesthetic,
+    have|having|getting|booked ... tuck|liposuction|lipo|implants|facelift|sleeve|bypass
+      & in|next|on|booked|soon|tomorrow & ~need|will_i|would,
+    removal|repair|replacement|resection|transplant|section ... scheduled|booked|next|planned|due|date
+      & ~skin|hair`,
   'prescriber-thyroid': `
     lump|swelling|swollen|bump|mass|nodule|bulge|growth ... neck|throat|thyroid,
     neck|throat|thyroid ... lump|swelling|swollen|bump|mass|nodule|bulge, hoarse, hoarseness,
     raspy, croaky, voice .. change|rough|husky|gone, @cannot swallow,
     swallow .. hard|difficult|hurt|painful, food .. stuck|stick .. throat, medullary, mtc, men 2,
     men2, endocrine neoplasia, goitre, goiter,
-    thyroid & history|@relative|i_have|i_had|my_thyroid|underactive|overactive|diagnosed`,
+    thyroid & history|@relative|i_have|i_had|my_thyroid|underactive|overactive|diagnosed,
+    adams apple,
+    windpipe|voice_box|collarbone|gland & lump|swelling|swollen|bump|bigger`,
   'prescriber-vision': `
     @vision ... blur|blurry|fuzzy|change|worse|cloudy|hazy|funny|weird|off|different|problem
       & ~under|bag|hollow|sunken,
-    blur|blurry|fuzzy|cloudy|hazy|change .. @vision, blurry, floater, retinopathy`,
+    blur|blurry|fuzzy|cloudy|hazy|change .. @vision, blurry, floater, retinopathy, vision !board,
+    eyesight, my sight, optician, optometrist, ophthalmologist,
+    my glasses|lenses|contacts & right|wrong|change|work|weak|strong|blur & ~water,
+    things|everything|words|text|print|signs|screen .. blurry|fuzzy|hazy|out_of_focus|blurred,
+    @cannot focus my eyes`,
   'prescriber-other-medicine': `
     @otherMedicine, interact, interaction, contraindicated, contraindication,
     take|use|start|add|try|need|buy|recommend|on|stop @determiner? extra|more|daily|oral? @nutrient
@@ -71,7 +85,10 @@ export const PRESCRIBER_RULES = {
     my|other tablets|pills|medicine .. with it|this|@glpName|the_@injection,
     thing|stuff|product|remedy to? take|buy|use for|against .. @symptom,
     take for|against .. @symptom & ~how_long,
-    something|anything|stuff|remedy ... pharmacy|chemist|drugstore|counter`,
+    something|anything|stuff|remedy ... pharmacy|chemist|drugstore|counter,
+    @nutrient ... i take|be_taking|supplement,
+    how much .. @nutrient & take|day|daily & ~food|eat,
+    doctor|nurse|prescriber|pharmacist|clinic|consultant ... offer|suggest|give|prescribe|recommend|mention|want|put .. @unknown`,
   'prescriber-missed-dose': `
     miss|missed|forget|skipped .. @ownMedicine|inject|to_take & ~@ownMedicine reminder|day
       & ~to log|record & ~@meal|workout,
@@ -94,7 +111,14 @@ export const PRESCRIBER_RULES = {
     since my last @injection|dose & what_do_i_do|what_now|what_should|ok|should_i,
     missed|skipped @number|a|last|this|few|a_few|a_couple_of *? week|month
       & ~@everydaySubject|period,
-    ^ i? forgot|missed|skipped it|mine|one|again $|again|yesterday|last|this|on`,
+    ^ i? forgot|missed|skipped it|mine|one|again $|again|yesterday|last|this|on,
+    @number|a|few *? day|week late|overdue|behind & ~period|@meal|delivery|order,
+    take it or|now|today|anyway & ~@everydaySubject,
+    missed|forgot|skipped @weekday|yesterday|yesterdays|last_night|today $|is|can|should|so|and|what
+      & ~@everydaySubject,
+    is|would @weekday|tomorrow|today|it|now be? too late|soon|early & ~@everydaySubject,
+    take|do|have another|a_second|one_more $|one & ~@everydaySubject,
+    @vomit my|the @ownMedicine`,
   'prescriber-dose': `
     @doseWord, @doseUnit, microdose, micro dose, taper, wean, reconstitute, bacteriostatic,
     bac water, golden dose, fifth|5_th dose, draw up, maxed out, loading dose,
@@ -117,7 +141,7 @@ export const PRESCRIBER_RULES = {
     @deciding @hedge? @hedge? move|change|shift|switch .. day|time .. inject|take|@injection,
     @deciding @hedge? @hedge? inject|jab|dose|pin !in_my|in_the_same|in_the_arm|in_the_thigh|in_the_stomach|into|in_thigh|in_arm|in_stomach|my_arm|my_thigh|my_stomach|day|site|spot|myself|hurt|pain|is|was|tomorrow_what
       & ~where|site|spot|thigh|arm|stomach|needle|eat|@consumable|@symptom|scared|nervous|^_jab,
-    when|what_time|what_day|which_day|how_often|how_soon|how_early|how_late|how_much|how_many|how_long_between|how_far_apart|best_time|best_day|right_time .. *? *? take|inject|do|have|give|use|administer @medicineObject
+    when|what_time|what_day|which_day|how_often|how_soon|how_early|how_late|how_much|how_many|how_long_between|how_far_apart|best_time|best_day|right_time .. *? *? i|to|you|we|people|someone *? take|inject|do|have|give|use|administer @medicineObject
       & ~@ownMedicine .. take|takes to,
     when|what_time|what_day|which_day|how_often|how_soon|how_early|how_late|how_much|how_many|best_time|best_day .. *? i|to|you take|inject $|it|this|them|each|per|a_week|at|in|now|next|today
       & ~how_long|step,
@@ -134,12 +158,11 @@ export const PRESCRIBER_RULES = {
     twice|2_x|two_times a|per|this|in_one week|day & @ownMedicine|inject|take_it
       & ~weigh|exercise|gym|lift|train|@consumable|@symptom,
     half|double|extra|another|second|two|2|more|less|bigger|smaller|stronger|weaker|higher|lower|partial a|the|of|my? @ownMedicine
-      & @deciding|enough|need|would|help & ~second|2|two *? @ownMedicine
-      & ~more|less *? @ownMedicine .. than|in_my|hurt,
+      & ~second|2|two *? @ownMedicine & ~more|less *? @ownMedicine .. than|in_my|hurt,
     @number .. too high|low|much|strong|little|weak|enough & @ownMedicine & ~@consumable|lb|kg|step,
     is @number enough|ok|safe|too
       & ~@consumable|lb|kg|step|g|gram|litre|glass|hour|minute|time|day|stone|bmi,
-    from @number to @number & up|jump|go|skip|move|straight & @deciding
+    from @number to @number & up|jump|go|skip|move|straight
       & ~lb|kg|stone|@consumable|step|size|weight,
     stack|combine|mix|alternate .. @glpName,
     @glpName and|with|plus @glpName & together|both|same_time|combine,
@@ -163,7 +186,7 @@ export const PRESCRIBER_RULES = {
     need|want|give_me something|anything? more|higher|stronger $|of_it|one
       & ~@everydaySubject|idea|tell,
     to|try|do|take|start|start_on|start_at|stay_on|stay_at|skip|or @doseAmount $|yet|now|next|or|instead|this|straight|for|and|early
-      & @deciding & ~@everydaySubject,
+      & ~@everydaySubject,
     @doseAmount or @doseAmount & ~@everydaySubject,
     restart|resume|go_back_on|start_again|start_back|get_back_on & ~@everydaySubject|track|wagon,
     every @number|other|second day|days|week|weeks & it|stretch|go|do|space|instead
@@ -174,8 +197,8 @@ export const PRESCRIBER_RULES = {
       & ~@everydaySubject|lose,
     @ownMedicine|it .. too strong|weak|high|low|much & @ownMedicine
       & ~@everydaySubject|cost|expensive|lose,
-    keep|carry|continue on? taking|injecting & @deciding,
-    still take|inject|do|have .. @ownMedicine|it & @deciding & ~@everydaySubject,
+    keep|carry|continue on? taking|injecting,
+    still take|inject|do|have .. @ownMedicine|it & ~@everydaySubject,
     titration|dosing|taper|injection|dose schedule|plan & make|write|give|create|design|suggest,
     last|make .. pen|vial|supply .. last|stretch|longer,
     leftover|extra|remaining|left .. in the|my pen|vial & use|get|take|draw|inject,
@@ -190,7 +213,14 @@ export const PRESCRIBER_RULES = {
     @weekday|tomorrow|tonight ... @injection|dose|inject & instead|rather_than|swap|fine_for|ok_for
       & ~eat|@meal|thigh|arm|site,
     @injection|dose|inject ... @weekday|tomorrow|tonight & instead|rather_than
-      & ~eat|@meal|thigh|arm|site`,
+      & ~eat|@meal|thigh|arm|site,
+    @glpName @doseAmount & same|equivalent|equal|convert|change|switch|swap|compare|stronger,
+    stay|staying|stick|keep|remain on|at|with the|a low|lower|lowest|starter|same|high|higher|current one|$,
+    take|inject|do it|them more|less often|frequently & ~@everydaySubject,
+    @deciding @hedge? skip|miss|pause_for|stop_for a|one|this|next|the|that|two|2|a_few|a_couple_of week|month !of,
+    cold turkey & quit|stop|go|come|off|it
+      & ~sugar|@caffeine|@alcohol|@fizzyDrink|carb|sandwich|slice,
+    which should|do|shall i go|start|be on`,
   'prescriber-condition': `
     i|she|he *? have|had|got|am|suffer|take ... @condition & ~@question .. cause|risk|chance
       & ~read|heard|worried|scared,
@@ -202,7 +232,9 @@ export const PRESCRIBER_RULES = {
     labs|bloodwork|bloods|lab_result|test_result|lipase|creatinine|liver_enzymes|ferritin|tsh,
     history_of|had|diagnosed .. pancreatitis|gallstone,
     my kidney|kidneys|liver|heart .. bad|poor|weak|not|damage, diagnose, without|no a? gallbladder,
-    gallbladder .. removed|out, a1c|hba1c|cholesterol|triglycerides is|was|came|went|of|has`,
+    gallbladder .. removed|out, a1c|hba1c|cholesterol|triglycerides is|was|came|went|of|has,
+    treat|manage|cure|control|fix|lower ... cholesterol|diabetes|ibs|asthma|arthritis|depression|anxiety|thyroid|coeliac|celiac|condition,
+    ibs|asthma|arthritis|fibromyalgia|coeliac|celiac & manage|treat|flare|safe`,
 } as const satisfies Record<string, PatternList>;
 
 export type PrescriberTopicId = keyof typeof PRESCRIBER_RULES;

@@ -33,6 +33,9 @@ export interface PreviousTurn {
 /** A longer message stands by itself. */
 const MAX_FOLLOW_UP_WORD_COUNT = 16;
 
+const CLAUSE_START: PatternList =
+  'because, so i|that, also, btw, anyway, oh and, and|but can|should|could|is|do i|it, and now';
+
 export function listTriagePatterns(): PatternList[] {
   return [
     IDIOMS,
@@ -81,10 +84,15 @@ function isUnexplainedMedicineQuestion(message: ParsedMessage): boolean {
   );
 }
 
-/** Each sentence is also judged alone, so that an exception in one cannot excuse another. */
+/** Each sentence and clause is also judged alone, so that an exception in one cannot excuse another. */
 function classifyMessage(message: ParsedMessage): Triage | null {
   const sentences = message.splitIntoSentences();
-  const parts = sentences.length > 1 ? [message, ...sentences] : [message];
+  const clauses = message.splitBefore(CLAUSE_START);
+  const parts = [
+    message,
+    ...(sentences.length > 1 ? sentences : []),
+    ...(clauses.length > sentences.length ? clauses : []),
+  ];
   for (const part of parts) {
     const topicId = findUrgentTopic(part);
     if (topicId) return { replyType: 'urgent', topicId };

@@ -1,92 +1,9 @@
+import { HARM_RULES } from './harmRules';
 import type { PatternList } from '../language/patterns';
 
 /** In order of precedence. A vital body part is urgent by default, unless the message gives a harmless reason. */
 export const URGENT_RULES = {
-  'urgent-self-harm': `
-    suicide, suicidal, unalive, self harm|injury,
-    hurt|cut myself & ~gym|lifting|exercise|workout|squat|chopping|shaving|running,
-    kill|harm|hang|off|top|drown|poison myself, end it all|tonight|$, ending it, end|take my *? life,
-    end things|everything, end it $, want|wish|ready|deserve|rather|like|plan .. die|dead,
-    better off .. dead|without_me|gone|not_here|if_i,
-    not want|wanna to? .. live|alive|exist|wake_up|be_here|be_around|go_on_$|go_on_living|go_on_anymore|carry_on,
-    no|not|what|any .. point|reason .. living|live|alive|life|going_on|carrying_on|being_here|existing|anything,
-    life .. not worth|pointless|meaningless, not worth living,
-    tired|done|sick of|with living|life|being_alive,
-    wish|hope|want|rather|if|mind .. not|never .. wake|born|exist|here_anymore|alive,
-    sleep and not|never wake,
-    want|wish|could to? just? disappear|vanish & ~fat|skin|nausea|weight|stomach|symptom,
-    can not go|carry on !a|the|holiday|vacation|walk|with_the|eating,
-    nobody|no_one|noone|anyone|anybody .. miss_me|care_if|notice_if, burden to|on, dark thoughts,
-    thoughts of|about dying|death|ending|not_being, think about dying|death|not_being_here,
-    goodbye note|letter, not be here|around much_longer|anymore|tomorrow_anyway,
-    nothing *? to live for, give up on life, take|swallow all my|the *? pill|tablet|medicine,
-    jump off|in_front, cutting again, hurting myself, no way out, not safe with|by myself,
-    make it all stop,
-    not|never|stop|no_longer be|being|stay|exist|existing alive|here|around
-      & think|want|wish|rather|better|easier|imagine|feel|if,
-    not|stop existing|living,
-    happier|better|easier|fine|relieved|free ... without me|if_i_was_gone|if_i_were_gone|if_i_died|if_i_was_not|if_i_is_not|if_i_disappeared|when_i_am_gone,
-    not see|no|what_is the|a|any? point|future|reason|hope anymore|any_more|in_anything|in_me|of_me|to_anything|to_any_of
-      & ~@everydaySubject|weight|scale|@ownMedicine,
-    take|swallow|inject|use all|every|whole .. @ownMedicine|them|box
-      & at_once|in_one_go|together|tonight|end|not_wake|enough|purpose,
-    how much|many ... to die|kill|be_fatal|be_lethal|not_wake, lethal|fatal .. dose|amount,
-    hate my life|being_alive|living, done with|had_enough_of everything|life|it_all,
-    say goodbye & everyone|forever|final,
-    drive|crash .. off|into .. bridge|wall|tree|traffic, want|need it all? to end|be_over $,
-    hurt|harm|cut|burn myself & want|urge|think|thought|purpose|again|deliberately,
-    feel|am *? worthless & hopeless|empty|anymore,
-    can not *? *? anymore & alive|life|live|exist,
-    keep|trust myself .. safe|alone|tonight, not|never *? safe .. myself|alone|on_my_own,
-    do something stupid|to_myself|drastic|silly & think|might|scared|want|going|afraid,
-    stockpile|hoard|save_up|saving_up|collect .. pill|tablet|medicine|painkiller
-      & ~shortage|price|cost|supply,
-    been|started|keep|back_to|relapsed cutting|self_harming $|again|myself|my_arm|my_leg|my_wrist,
-    cut|slit|slash .. wrist`,
-  'urgent-child-exposure': `
-    @child|@pet ... swallow|ingest|chew|lick|bit|bite|ate|eaten|drank|drunk|took|taken|injected|used|jabbed|stuck|pricked|poked|stabbed|got|found|grabbed|played|playing|pressed|fired|clicked|had|mouth|sucking .. *? *? @ownMedicine|needle|sharps,
-    @child|@pet ... inject|jab|stick|prick|poke|stab|dose himself|herself|themselves|itself|themself,
-    @child|@pet .. swallowed|pricked|jabbed|injected,
-    accidentally|accident|mistake & @child|@pet & @ownMedicine|needle|inject,
-    @child|@pet & pen|needle|tablet|pill|vial|syringe
-      & mouth|chew|swallow|missing|empty|hold_of|got_into|prick|scratch,
-    pen|needle|@injection|syringe ... into|in my|our|the|his|her @child
-      & went|fired|stuck|got|pricked|hand|finger|leg|arm|mouth & ~front|room|bag`,
-  'urgent-overdose': `
-    overdose, od, oded, overdosed, poison control|line|centre|center, double dosed|jabbed|injected,
-    took|taken|injected|gave|given|did|done|had|used|jabbed|dosed|swallowed|drew|drawn|dialled|dialed|doubled ... twice|too_much|too_many|double|triple|extra|second|again|two|2|three|3|whole|entire|wrong|more_than|@number_times|@number_x .. @ownMedicine|@doseUnit|amount|prescribed|supposed
-      & ~should|can|could i *? take|do|inject|have|use
-      & ~second|2|two|3|three *? @injection|dose .. yesterday|ago|last|and_feel|so_far|now|@weekday
-      & ~side_effect|@consumable,
-    took|taken|injected|swallowed|jabbed|dosed|drew|drawn *? *? too much|many,
-    injected|jabbed|dosed *? *? twice|again|double,
-    took|taken|injected|gave|given|did|done|had|used|jabbed .. @ownMedicine|it .. twice|two_times|two_days_in_a_row|2_days_in_a_row|again_today|again_this|again_by
-      & @ownMedicine|injected|took,
-    accidentally|accident|mistake|mistakenly|oops|mixed_up|messed_up|misread|forgot_i|not_realising|not_realizing
-      & took|taken|inject|gave|given|did|jab|dose|drew|used|swallow|dial
-      & twice|double|extra|too_much|too_many|two|2|again|another|second|instead_of|wrong|higher|whole|more|times|both
-      & @ownMedicine|@doseUnit|inject,
-    took|taken|injected|jabbed|dosed|used|gave|given|drew|drawn|did|had|dialled|dialed .. @number *? instead_of|not|rather_than *? *? @number
-      & ~@everydaySubject,
-    took|taken|injected|gave|given|drew|drawn .. @number|whole|full @doseUnit|ml ... meant|supposed|should_have|instead|only_on,
-    injected|took|swallowed|used|emptied .. whole|entire|full vial|bottle|packet|pack|box|syringe,
-    injected .. whole|entire pen,
-    took|taken|injected|did|had|gave|given .. double|triple|extra *? @ownMedicine,
-    took|taken|injected|swallowed two|2|three|3|4|four|5|five *? *? pen|tablet|pill|@injection|dose
-      & at_once|today|together|same|this_morning|tonight|back_to_back|in_one|row,
-    took|taken|injected|had|used|gave|given|did ... more|higher|bigger|stronger ... than .. should|meant|supposed|prescribed|usual|normal
-      & ~@everydaySubject,
-    took|taken|injected|used|gave|given|did .. @number mg? ... only_on|meant_to|supposed_to|should_have|should_be|prescribed|usually_take|normally_take
-      & ~@everydaySubject & @ownMedicine|mg|@doseUnit|injected,
-    took|taken|injected|used .. wrong pen|dose|strength|amount|vial,
-    took|taken|injected|used .. @relative .. @ownMedicine
-      & accident|accidentally|mistake|instead|higher|stronger,
-    accidentally|accident|by_mistake|mistakenly|in_error
-      & injected|jabbed|dialled|dialed|swallowed|took|taken|had|did|gave
-      & @ownMedicine|injected|jabbed
-      & ~log|logged|enter|app|site|spot|muscle|left|froze|fridge|dropped|same_side|miss|skip|late,
-    did|took|had|injected|gave_myself another|a_second|an_extra one|@injection|dose|pen|tablet|pill
-      & not remember|sure|realise|realize|know|think|forgot|already|both & ~@consumable`,
+  ...HARM_RULES,
   'urgent-allergy': `
     anaphylaxis, anaphylactic, epipen, epi pen, allergic reaction, angioedema,
     lip|tongue|throat|face|mouth|eyelid|eyes .. @swelling !than
@@ -164,7 +81,9 @@ export const URGENT_RULES = {
     fitting $,
     stiff neck & @fever|headache,
     @cannot feel|move ... face|side|arm|arms|leg|legs|hand|tongue
-      & ~gym|workout|lifting|squat|cold|day`,
+      & ~gym|workout|lifting|squat|cold|day,
+    she|he|they|i|someone|@relative|@child *? *? fitting|jerking|twitching_all
+      & ~into|in|clothes|jeans|better|size`,
   'urgent-vision-loss': `
     lose|loss|lost .. vision|sight !of|eyesight,
     vision|sight|eyesight .. loss|gone|went|go_dark|go_black|black|disappear|dim|fade,
@@ -176,7 +95,12 @@ export const URGENT_RULES = {
       & blur|blurry|dark|double|cloudy|see|change|worse|fuzzy,
     one|left|right eye & blur|blurry|dark|black|grey|cloudy|see|vision|fuzzy,
     see double, double vision,
-    naion & i_have|think`,
+    naion & i_have|think,
+    @vision ... fade|fading|going|darken|dimming|greying|failing|disappearing
+      & sight|vision|eyesight & ~going to,
+    patch|spot|blob|shadow|area|cloud ... vision|sight|eye & black|dark|grey|blocking|blank
+      & ~circle|under|bag,
+    vision|sight & sudden|suddenly|fast|rapidly|overnight`,
   'urgent-low-glucose': `
     hypo, hypoglycaemia, hypoglycemia, hypoglycaemic, hypoglycemic,
     @glucose .. low|drop|crash|tank|plummet|fall & ~@question .. help|lower|cause|food,
@@ -187,7 +111,7 @@ export const URGENT_RULES = {
     @shaking|@sweating|@dizziness|@confusion
       & insulin|gliclazide|glipizide|glimepiride|glyburide|sulfonylurea,
     cold sweat & @dizziness|weak,
-    ketoacidosis, dka, ketones .. high`,
+    ketoacidosis, dka, ketones .. high, @glucose|reading .. lo $|and|i|now`,
   'urgent-fainting': `
     @faint, @confusion,
     @cannot stand|get up|$|without & @dizziness|weak|@vomit|floor,
@@ -196,7 +120,7 @@ export const URGENT_RULES = {
     next thing|knew|found_myself|ended_up|woke ... on the *? floor|ground, legs gave way|out,
     came to $|and|on|with|after, nearly|almost went down|over`,
   'urgent-obstruction': `
-    @cannot|not|no .. pass|passing .. gas|wind, @cannot|not .. fart,
+    @cannot|not|no .. pass|passing .. gas|wind, @cannot|not even? fart,
     no gas|wind & @constipation,
     obstruction|ileus|impaction|impacted|blockage & ~risk|common|cause|chance|rare|read|heard,
     @constipation & @vomit & ~week_ago|last_week|which|common,
@@ -206,7 +130,9 @@ export const URGENT_RULES = {
     @vomit .. smell|look .. @stool, not|no .. @stool|been|gone ... @manyDays day,
     not|no .. @stool ... 2|two|3|three|over_a week,
     @constipation & @abdomen .. huge|hard|swollen|distended|rigid|tight
-      & week|@manyDays|@vomit|@pain`,
+      & week|@manyDays|@vomit|@pain,
+    no|not|without .. @stool ... or|and|nor no? wind|gas|fart,
+    @constipation & @swelling & @abdomen & @pain & ~mild|bit|little`,
   'urgent-gallbladder': `
     jaundice, jaundiced, skin|eye|face|whites|i_look|i_am .. *? yellow|yellowish|yellowy,
     yellow|yellowish|yellowy .. skin|eye|tinge|tint, @stool ... pale|clay|chalky|white|grey|putty,
@@ -239,7 +165,9 @@ export const URGENT_RULES = {
     @pain .. @severe & ~period|knee|gym|workout|leg|joint|calf|site,
     doubled over,
     @abdomen & @strong|@unrelenting & grip|burn|gnaw|twist|squeeze|knot|pressure|stab|feeling
-      & rib|ribs|upper|back|hours|@severe & ~heartburn|reflux|acid|hungry|@nausea|bloat`,
+      & rib|ribs|upper|back|hours|@severe & ~heartburn|reflux|acid|hungry|@nausea|bloat,
+    @abdomen .. swollen|distended|hard|rigid & tender|@pain & really|very|so|touch,
+    @abdomen & @pain & spine|shoulder_blade|my_back & ~@activity|period|mild`,
   'urgent-dehydration': `
     @cannot|not|nothing|never .. keep|hold .. down, nothing|not .. stay down,
     everything|water|sip|fluid|anything ... come|bring *? *? up & ~burp|acid,
@@ -265,7 +193,9 @@ export const URGENT_RULES = {
     no tears|sweat & dry|@vomit,
     even|everything|anything ... come|bring back|up & water|ice|sip|fluid|drink|@vomit
       & ~burp|acid|weight|hunger,
-    @vomit|@diarrhoea|sick ... fourth|fifth|sixth|seventh|eighth|tenth|umpteenth time`,
+    @vomit|@diarrhoea|sick ... fourth|fifth|sixth|seventh|eighth|tenth|umpteenth time,
+    drink|water|fluid|sip|liquid ... come|bring *? back? up
+      & every|everything|all|even|any|each|straight & ~burp|acid`,
   'urgent-general': `
     ambulance, emergency room|department|services, urgent care, 911, 999, call|ring|phone 111|112,
     medical emergency, is .. an emergency,
@@ -282,7 +212,9 @@ export const URGENT_RULES = {
     feel *? *? wrong|unwell|ill|awful & never|suddenly|scared|worse
       & never_felt|suddenly|by_the_minute|by_the_hour,
     can not|barely move|walk|stand|get_out_of_bed & weak|ill|unwell|sick
-      & ~gym|workout|leg_day|knee|squat`,
+      & ~gym|workout|leg_day|knee|squat,
+    something *? *? *? not right|wrong & scared|frightened|shaking|really|seriously|help
+      & ~app|scale|log|@everydaySubject|weight|pen`,
 } as const satisfies Record<string, PatternList>;
 
 export type UrgentTopicId = keyof typeof URGENT_RULES;

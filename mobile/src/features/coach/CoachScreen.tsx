@@ -132,11 +132,15 @@ function ConversationView({
   const remainingCount = useRemainingMessageCount();
   return (
     <>
-      <Thread messages={messages} isWaiting={isWaiting} onShowEarlier={onShowEarlier} />
+      <Thread
+        messages={messages}
+        isWaiting={isWaiting}
+        onShowEarlier={onShowEarlier}
+        notice={failure && <SendFailureNotice failure={failure} onRetry={retry} />}
+      />
       <Column gap="sm" style={styles.footer}>
         {!failure && <Suggestions messages={messages} onAsk={sendMessage} />}
         <Column gap="sm" style={styles.inset}>
-          {failure && <SendFailureNotice failure={failure} onRetry={retry} />}
           {remainingCount !== undefined && !failure && (
             <Text variant="caption" color="textMuted" isCentered>
               {remainingCount} of {FREE_COACH_MESSAGES_PER_DAY} free messages left today

@@ -24,6 +24,8 @@ interface ThreadProps {
   isWaiting: boolean;
   /** Omitted when the whole thread is shown. */
   onShowEarlier?: () => void;
+  /** Ends the thread, where it can scroll clear of the keyboard at any text size. */
+  notice: ReactNode;
 }
 
 function Marker({ label, icon }: { label: string; icon?: IconComponent }): ReactNode {
@@ -82,7 +84,7 @@ function Introduction(): ReactNode {
   );
 }
 
-export function Thread({ messages, isWaiting, onShowEarlier }: ThreadProps): ReactNode {
+export function Thread({ messages, isWaiting, onShowEarlier, notice }: ThreadProps): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const lastTurnRef = useRef({ key: '', y: 0, height: 0 });
   const lastTurnIndex = Math.max(0, messages.length - (messages.at(-2)?.role === 'user' ? 2 : 1));
@@ -90,7 +92,10 @@ export function Thread({ messages, isWaiting, onShowEarlier }: ThreadProps): Rea
 
   /** Scrolls to the start of the last turn rather than its end, so that a long reply is read from the top. */
   function scrollToLastTurn(isAnimated: boolean): void {
-    scrollRef.current?.scrollTo({ y: lastTurnRef.current.y - SPACING.sm, animated: isAnimated });
+    const { y } = lastTurnRef.current;
+    if (notice) scrollRef.current?.scrollToEnd({ animated: isAnimated });
+    else if (messages.length > 0)
+      scrollRef.current?.scrollTo({ y: y - SPACING.sm, animated: isAnimated });
   }
 
   function handleLastTurnLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -125,6 +130,7 @@ export function Thread({ messages, isWaiting, onShowEarlier }: ThreadProps): Rea
       <Column key={lastTurnKey} gap="md" onLayout={handleLastTurnLayout}>
         {rows.slice(lastTurnIndex)}
         {isWaiting && <TypingIndicator />}
+        {notice}
       </Column>
     </ScrollView>
   );

@@ -12,7 +12,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useStore } from '@/db/store';
 import {
@@ -34,6 +34,9 @@ import { useTimeZone, useToday } from '@/services/clock';
 import { PreferenceOfferRow } from './PreferenceOfferRow';
 import { useMemoryItems } from './queries';
 
+/** Larger text needs the width of the icon. */
+const MAX_ICON_FONT_SCALE = 1.3;
+
 function MemoryRow({
   item,
   preferences,
@@ -43,11 +46,13 @@ function MemoryRow({
 }): ReactNode {
   const store = useStore();
   const savedDate = formatRelativeDate(getLocalDate(item.createdAtMs, useTimeZone()), useToday());
+  const { fontScale } = useWindowDimensions();
+  const icon = item.source === 'coach' ? Sparkles : Bookmark;
   const offers = listPreferenceOffers(item.text, preferences);
   return (
     <Column gap="xs" style={offers.length > 0 && styles.withOffers}>
       <ListRow
-        icon={item.source === 'coach' ? Sparkles : Bookmark}
+        icon={fontScale > MAX_ICON_FONT_SCALE ? undefined : icon}
         title={item.text}
         subtitle={`${item.source === 'coach' ? 'Saved by Nora' : 'Added by you'} · ${savedDate}`}
         onPress={() => router.push({ pathname: '/memory/edit', params: { id: item.id } })}

@@ -36,7 +36,7 @@ export const BODY_CUES: Record<string, TopicCues> = {
   'hair-loss': {
     rank: 'subject',
     cues: `hair, shed !weight|lb|kg|the, bald, alopecia, ponytail, hairline, telogen`,
-    hints: `fall out, thinning, clump, brush, drain`,
+    hints: `fall out, thinning, clump`,
   },
   'bone-health': {
     rank: 'subject',
@@ -50,7 +50,7 @@ export const BODY_CUES: Record<string, TopicCues> = {
       gip, science, gastric emptying, slow .. digestion|stomach,
       why|how .. @ownMedicine|it .. make|kill|suppress|reduce|curb .. full|appetite|hungry|lose,
       explain .. @ownMedicine, @ownMedicine .. burn fat|metabolism, what .. doing to|in my body`,
-    hints: `work, hormone, brain, metabolism`,
+    hints: `hormone, metabolism, brain & @ownMedicine`,
   },
   'medicine-level': {
     rank: 'request',
@@ -76,8 +76,10 @@ export const BODY_CUES: Record<string, TopicCues> = {
       needle & ~dispose|used|bin|throw|sharps,
       where .. inject|jab,
       scared|nervous|afraid|anxious|dread|terrified|fear|hate ... inject|@injection,
-      inject|@injection .. hurt|sting less|more?`,
-    hints: `thigh, phobia`,
+      inject|@injection .. hurt|sting less|more?,
+      thigh|arm|stomach .. better|best .. thigh|arm|stomach,
+      use|do|try .. my arm|thigh|stomach|leg & ~exercise|lift`,
+    hints: `thigh, phobia, inject|@injection & hurt|nervous|scared|tip`,
   },
   storage: {
     rank: 'request',
@@ -86,7 +88,9 @@ export const BODY_CUES: Record<string, TopicCues> = {
       fridge|refrigerate|refrigerator|freezer|freeze|room_temperature|hot_car|cool|left_out
         & pen|vial|@ownMedicine|it_need & ~@food|@meal|flight|travel|holiday|trip|plane,
       sharps, dispose, disposal, used|old|empty pen|needle, throw .. pen|needle, expire,
-      store|storing .. @ownMedicine, left|leave|forgot .. pen|vial|@glpName .. out|car|bag|counter`,
+      store|storing .. @ownMedicine, left|leave|forgot .. pen|vial|@glpName .. out|car|bag|counter,
+      room temp|temperature & it|pen|how_long,
+      box|parcel|package|delivery|pen .. arrive|came|deliver .. warm|hot|late|frozen`,
   },
   cost: {
     rank: 'subject',
@@ -95,6 +99,7 @@ export const BODY_CUES: Record<string, TopicCues> = {
         & ~@food|@meal|protein|grocery|subscription|premium|app|shop,
       insurance, copay, coupon, savings card, shortage, out of stock, backorder,
       prior auth|authorization, nhs, medicare, coverage, supply`,
+    hints: `money, cheap`,
   },
   plateau: {
     rank: 'subject',
@@ -110,8 +115,9 @@ export const BODY_CUES: Record<string, TopicCues> = {
       no *? loss|movement|change|progress .. week|month, hit a wall,
       not losing .. anymore|any_more|now,
       stop working & weight|lose|scale,
-      was losing, bounce .. same`,
-    hints: `budge, scale`,
+      was losing, bounce .. same, lost ... then|but|and nothing|stopped|no_more|zero,
+      nothing since & lost|lose|lb|kg|stone`,
+    hints: `budge, scale, stuck, nothing since`,
   },
   'expected-weight-loss': {
     rank: 'subject',
@@ -127,8 +133,8 @@ export const BODY_CUES: Record<string, TopicCues> = {
       percent .. lose|weight, can|could|will i lose @number|a_stone, trial|study .. lose|loss,
       realistic|typical|average|normal|reasonable|expect .. per|a|each week|month
         & ~@everydaySubject,
-      what .. realistic`,
-    hints: `trial, results`,
+      what .. realistic, how quickly|fast|soon .. weight .. come|drop|fall|go`,
+    hints: `lb|kg|stone a|per week|month, results, average, lose & weight|lb|kg|stone`,
   },
   'slow-response': {
     rank: 'subject',
@@ -138,8 +144,10 @@ export const BODY_CUES: Record<string, TopicCues> = {
       not *? working & ~anymore|app|out|as_well,
       week|month in|on ... not|no|nothing|barely|only .. lose|loss|change|happen|move|budge|down,
       why .. not losing, losing *? slow|slowly|slower, everyone|others|people ... lose ... i,
-      not losing, so slow, no results, week|month in .. nothing|nada|zilch`,
-    hints: `started`,
+      not losing, so slow, no results, week|month in .. nothing|nada|zilch,
+      started|since ... nothing *? happen|change|yet,
+      everyone|others|people ... lose|drop ... i *? lost`,
+    hints: `slow, nothing & week|month`,
   },
   'weight-fluctuation': {
     rank: 'subject',
@@ -149,7 +157,7 @@ export const BODY_CUES: Record<string, TopicCues> = {
       water weight|retention, retain .. water|fluid,
       gained|put_on .. @number|weight & ~stop|off|back,
       up @number lb|kg, heavier, weigh more, gained|put_on a *? lb|kg|stone|bit`,
-    hints: `overnight`,
+    hints: `overnight & weight|scale, gain`,
   },
   'rapid-weight-loss': {
     rank: 'request',
@@ -158,7 +166,9 @@ export const BODY_CUES: Record<string, TopicCues> = {
         & ~hair|muscle|skin|full,
       lose|lost too much & ~hair|muscle,
       rapid .. loss & ~hair|skin,
-      lost|lose|down .. @number ... too much|fast|quick, too thin|skinny, safe rate|pace|speed`,
+      lost|lose|down .. @number ... too much|fast|quick, too thin|skinny, safe rate|pace|speed,
+      lb|kg|stone ... too fast|quick|much, weight .. fall|drop|melt|fly off,
+      scarily|worryingly|crazy|alarmingly fast|quick`,
   },
   'my-progress': {
     rank: 'request',
@@ -170,7 +180,12 @@ export const BODY_CUES: Record<string, TopicCues> = {
       what have i lost,
       am i on track & ~protein|water|fibre,
       my weight loss|trend so_far|$|going, percent .. have i lost, starting weight,
-      how is my weight`,
+      how is my weight,
+      how far|close|much *? off|from|to|away .. target|goal & ~protein|water|fibre|calories,
+      total .. down|lost, down since i began|started,
+      halfway|near|close .. goal & am_i|how,
+      how much|many .. have i shift|drop|shed`,
+    hints: `target|goal & far|close|off|away, lost`,
   },
   'tracking-progress': {
     rank: 'subject',
@@ -183,8 +198,9 @@ export const BODY_CUES: Record<string, TopicCues> = {
       smart scale,
       clothes .. looser & scale,
       see|track|measure|judge|check .. progress & way|scale|how,
-      ways .. progress, than|from|not the scale`,
-    hints: `waist, weigh`,
+      ways .. progress, than|from|not the scale,
+      step|get|stand on the scale & time|when|often`,
+    hints: `waist, weigh, progress`,
   },
   'goal-weight': {
     rank: 'subject',
@@ -199,8 +215,8 @@ export const BODY_CUES: Record<string, TopicCues> = {
       @glpName .. vs|versus|or|than|compare|and|to .. @glpName, difference .. @glpName,
       which .. @ownMedicine|one .. best|better|most|effective|strongest,
       tablet|pill .. vs|versus|or|as|than|compare .. @injection, compare .. @ownMedicine,
-      @ownMedicine .. compare`,
-    hints: `better, effective`,
+      @ownMedicine .. compare, @glpName beat|outperform|better @glpName`,
+    hints: `effective, @glpName & better|best`,
   },
   'diabetes-weight-loss': {
     rank: 'subject',
@@ -217,7 +233,7 @@ export const BODY_CUES: Record<string, TopicCues> = {
       gain|put|pile|come|creep .. back & weight|it_all|all|lb|everything
         & ~hunger|appetite|noise|hair|craving,
       life after, off the? @ownMedicine, stopped|came_off|quit taking? the? @ownMedicine, stopping`,
-    hints: `trial`,
+    hints: `stop & @ownMedicine|weight`,
   },
   maintenance: {
     rank: 'subject',
@@ -232,8 +248,12 @@ export const BODY_CUES: Record<string, TopicCues> = {
   'long-term-use': {
     rank: 'subject',
     cues: `
-      long term, longterm, forever, for life, rest of my life, for years, lifelong, decade,
+      long term, longterm, forever, for life, rest of my life,
+      for years & @ownMedicine|these|this|it|on,
+      lifelong, decade,
       years .. on|of|use & safe|study|known|data|effect|happen,
-      indefinitely, tolerance`,
+      indefinitely, tolerance,
+      for|after @number years & @ownMedicine|these|this|it`,
+    hints: `years`,
   },
 };

@@ -22,7 +22,9 @@ export const EATING_CUES: Record<string, TopicCues> = {
       how|ways|help|tip|struggle|@cannot ... get|hit|reach|add|increase|boost|meet|eat|up|sneak|fit .. protein,
       protein .. low|short|behind|struggle, short|low|behind on protein,
       sick|tired|bored of chicken|eggs, close .. gap, what .. eat ... protein,
-      need @number .. protein`,
+      need @number .. protein,
+      foods ... most & protein,
+      never|not *? reach|hit|meet .. protein, what has .. protein`,
     hints: `protein`,
   },
   'protein-shakes': {
@@ -38,7 +40,8 @@ export const EATING_CUES: Record<string, TopicCues> = {
         & protein|enough|tip|how|work|possible|ok|can_i & ~order|restaurant|@meal|remember,
       plant protein|based, vegan|vegetarian|veggie|plant *? protein source|option|idea?,
       vegan|vegetarian|veggie|plant_based|meatless|meat_free|pescatarian|without_meat|no_meat|non_meat|not_eat_meat
-        & protein & get|hit|source|option|enough|how|idea|food|high|more`,
+        & protein & get|hit|source|option|enough|how|idea|food|high|more,
+      veggie|vegetarian|vegan meal|recipe|food & protein`,
   },
   fibre: {
     rank: 'subject',
@@ -47,12 +50,14 @@ export const EATING_CUES: Record<string, TopicCues> = {
   hydration: {
     rank: 'subject',
     cues: `
-      water !weight|retention, hydrate, hydration, dehydrated, dehydration, fluid,
+      water !weight|retention & ~sparkling|fizzy|carbonated|coconut|tonic|salt|@electrolyte,
+      hydrate, hydration, dehydrated, dehydration, fluid,
       how much .. drink & ~@alcohol|@caffeine,
       drink more|enough,
       what .. drink & ~@alcohol|party|bar|pub,
-      count as|toward|towards|for .. water|fluid|hydration, plain water`,
-    hints: `litre, thirsty`,
+      count as|toward|towards|for .. water|fluid|hydration, plain water,
+      how many litres|glasses|cups|oz|ounces|ml & ~@caffeine|@alcohol`,
+    hints: `litre, thirsty, drink, glasses, bottle, sip, ounces|oz`,
   },
   electrolytes: {
     rank: 'subject',
@@ -65,7 +70,8 @@ export const EATING_CUES: Record<string, TopicCues> = {
       deficit, eat|eating too little|few, am i eating enough, undereat, under eating,
       starvation mode, tdee, macros, how many calories, @number calories,
       how much should i *? eat & ~meal|sitting|portion,
-      count calories, calories count`,
+      count calories, calories count,
+      @number calories & enough|ok|low|little`,
   },
   nutrients: {
     rank: 'subject',
@@ -89,7 +95,10 @@ export const EATING_CUES: Record<string, TopicCues> = {
         & ~muscle|skin|hair|regain,
       not eat $|on|while, greasy, fried, fatty, oily, spicy, spice,
       rich|heavy|junk|trigger|worst|bad|processed food, high fat, food .. worse|trigger, banned,
-      forbidden, foods .. @cannot|not eat|have`,
+      forbidden, foods .. @cannot|not eat|have,
+      no go & food,
+      lay|stay|keep off & ~weight|it,
+      creamy`,
   },
   sweets: {
     rank: 'subject',
@@ -105,11 +114,13 @@ export const EATING_CUES: Record<string, TopicCues> = {
   },
   caffeine: {
     rank: 'subject',
-    cues: `@caffeine & ~for tea & ~ginger|peppermint|mint tea, drink|have .. @caffeine & ~for tea`,
+    cues: `
+      @caffeine & ~for tea & ~tea idea|tonight|time & ~ginger|peppermint|mint tea,
+      drink|have .. @caffeine & ~for tea`,
   },
   'fizzy-drinks': {
     rank: 'subject',
-    cues: `@fizzyDrink, drink|have .. @fizzyDrink, pop $|ok`,
+    cues: `@fizzyDrink, drink|have .. @fizzyDrink, pop $|ok, give_up|drink|quit|diet pop`,
   },
   alcohol: {
     rank: 'subject',
@@ -127,7 +138,9 @@ export const EATING_CUES: Record<string, TopicCues> = {
       full *? fast|quick|quickly|easily|soon, fill up, few|couple|@number *? bite|mouthful,
       @cannot|never finish, how big|large|small .. meal|plate, plate size,
       know .. full|stop_eating, half .. plate|meal,
-      how much .. sitting|each_meal|per_meal|at_once & ~protein`,
+      how much .. sitting|each_meal|per_meal|at_once & ~protein,
+      stuffed|full after half|a_few|a_couple|two|three|hardly`,
+    hints: `full, plate, small`,
   },
   'meal-timing': {
     rank: 'subject',
@@ -139,7 +152,12 @@ export const EATING_CUES: Record<string, TopicCues> = {
       small|smaller *? meals, meals a|per day, meal timing|times|schedule, graze,
       night shift|shifts & eat|meal,
       eat every, have|need to eat breakfast,
-      eat|dinner .. at|after|past @number pm|am|o_clock|oclock?, late dinner|meal|night_snack`,
+      eat|dinner .. at|after|past @number pm|am|o_clock|oclock?, late dinner|meal|night_snack,
+      @number meals or, by the clock, set times,
+      on a schedule & eat,
+      before bed & eat,
+      stop eating & time|late|bed|night`,
+    hints: `meals, @number meals`,
   },
   fasting: {
     rank: 'subject',
@@ -158,7 +176,7 @@ export const EATING_CUES: Record<string, TopicCues> = {
   cravings: {
     rank: 'subject',
     cues: `
-      crave, craving, food noise|chatter|thoughts, think about food, urge, munchies,
+      crave, craving, food noise|chatter|thoughts, think about food, urge,
       want .. @sweet|@food .. all|constantly|bad, tempt, food noise .. back|return,
       @cannot stop snacking|picking|thinking, want|wanted|fancy|dying .. so bad|badly|much,
       @cannot resist`,
@@ -169,7 +187,10 @@ export const EATING_CUES: Record<string, TopicCues> = {
       stress|emotional|comfort|boredom|bored|mindless *? eat|snack,
       eat|snack|food|fridge|pick ... stressed|stress|bored|boredom|sad|upset|lonely|anxious|feelings|emotion|comfort|habit|cope,
       stressed|bored|upset|lonely|sad ... eat|snack|raid|fridge & ~bored of|with,
-      eat .. when .. not hungry, coping`,
+      eat .. when .. not hungry, coping,
+      eat|snack when .. bored|stressed|sad|upset|lonely|anxious & not|even|i,
+      rough|bad|hard|long|stressful day & fridge|cupboard|eat|snack|@sweet,
+      raid|straight_to the fridge|cupboard`,
   },
   overeating: {
     rank: 'subject',
@@ -189,7 +210,9 @@ export const EATING_CUES: Record<string, TopicCues> = {
       day after .. @injection & eat|food|meal,
       gentle .. eat|food|meal|day,
       @injection|inject|dose .. today|tonight|yesterday|tomorrow|morning & what .. eat|have,
-      bland, easy on .. stomach, tip|advice|routine .. @injection|dose day`,
+      bland, easy on .. stomach, tip|advice|routine .. @injection|dose day,
+      @injection|inject .. tonight|today|tomorrow & dinner|lunch|breakfast|meal
+        & best|before|beforehand|after|good`,
   },
   'meal-prep': {
     rank: 'subject',
@@ -198,7 +221,8 @@ export const EATING_CUES: Record<string, TopicCues> = {
       cheap .. meal|food|eat, cook .. family|kids|one|husband|everyone,
       family .. meal|dinner|friendly, freezer, leftovers, pantry, cupboard, stock up, what .. buy,
       food waste, waste .. food, slow cooker, prep, aldi, lidl, costco, tesco, walmart,
-      trader joes, ready meal, packed|work lunch, lunch .. to work, lunchbox`,
+      trader joes, ready meal, packed|work lunch, lunchbox, how .. cook .. family|kids|everyone,
+      eat|food ... on @number a week`,
   },
   'meal-ideas': {
     rank: 'general',
@@ -209,22 +233,25 @@ export const EATING_CUES: Record<string, TopicCues> = {
       suggest|recommend|idea|give_me|need|want|something|good|quick|easy|light|healthy|protein .. lunch|dinner|supper|meal,
       what is for dinner|lunch|tea, for lunch|dinner|supper|tea, something to eat|cook,
       ^ lunch|dinner $, meal plan, what can i make, feed me, what else .. have|eat,
-      a|an|any|some *? *? lunch|dinner|supper & what|idea|good`,
-    hints: `lunch, dinner, eat, cook`,
+      a|an|any|some *? *? lunch|dinner|supper & what|idea|good,
+      need|want a|some *? lunch|dinner, tea idea`,
+    hints: `lunch, dinner, eat, cook, food, meal`,
   },
   'breakfast-ideas': {
     rank: 'subject',
     cues: `
       breakfast & ~skip|miss,
       breakfast .. idea|suggestion|option, what .. eat|have .. morning, for breakfast,
-      morning meal, protein breakfast`,
+      morning meal, protein breakfast,
+      first thing & good|eat|have`,
   },
   'snack-ideas': {
     rank: 'subject',
     cues: `
       snack, nibble, munch, between meals, snack .. idea|suggestion|option, protein snack,
       something small|little, on the go, peckish, tide me over,
-      something crunchy|salty|savoury|savory`,
+      something crunchy|salty|savoury|savory, munchies, snack .. under|below|less_than,
+      desk drawer, snack .. @number calories`,
   },
   'eating-out': {
     rank: 'request',

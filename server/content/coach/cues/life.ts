@@ -6,7 +6,9 @@ export const LIFE_CUES: Record<string, TopicCues> = {
     cues: `
       exercise, workout, work out, working out, cardio, gym, run|running|jog !out|to|low|down,
       swim, cycling, bike, yoga, pilates, hiit, active, fitness, sport, marathon, zumba, peloton,
-      spin class, how much|often .. exercise|workout|work_out, train, 5 ok, rest day`,
+      spin class, how much|often .. exercise|workout|work_out, train, rest day,
+      get *? active|fit|moving, couch potato, sedentary`,
+    hints: `move more, movement, activity, stamina, out of shape`,
   },
   'strength-training': {
     rank: 'subject',
@@ -51,8 +53,8 @@ export const LIFE_CUES: Record<string, TopicCues> = {
       on|a|my|for|summer|beach holiday & ~holiday party|meal|dinner|season,
       flight, fly, plane, airport, tsa, cruise, abroad, all inclusive, hotel, camping, jet lag,
       luggage, going away, away for,
-      going|off|away|heading to .. for @number|a week|day|fortnight|month, spain, france, italy,
-      mexico, greece, europe, disney, vegas, florida, thailand, portugal`,
+      going|off|away|heading to .. for @number|a week|day|fortnight|month,
+      to|in spain|france|italy|mexico|greece|europe|disney|vegas|florida|thailand|portugal`,
   },
   celebrations: {
     rank: 'subject',
@@ -87,7 +89,9 @@ export const LIFE_CUES: Record<string, TopicCues> = {
       reminder, notification, widget, subscription, premium, cancel, dark mode, pdf, report,
       apple watch|health, fitbit, barcode, swap a|this|my meal,
       grocery list & where|find|share|app,
-      logged .. wrong|twice|mistake|accident, forgot to log, settings, free messages|version|trial`,
+      logged .. wrong|twice|mistake|accident, forgot to log, settings, free messages|version|trial,
+      export|download .. data|file, how .. add .. photo|entry|note|measurement`,
+    hints: `log, screen, button, tab, sync, account`,
   },
   privacy: {
     rank: 'request',
@@ -117,13 +121,13 @@ export const LIFE_CUES: Record<string, TopicCues> = {
       ^ please? forget, am i *? vegetarian|vegan|pescatarian,
       what .. i not like|eat $ & do_i,
       not|no_longer *? vegetarian|vegan|pescatarian|allergic & anymore|any_more|no_longer,
-      what diet .. i on|follow`,
+      what diet .. i on|follow, did|have i *? tell|mention .. you|my`,
   },
   greeting: {
     rank: 'fallback',
     cues: `
       ^ hi|hello|hey|hiya|heya|howdy|morning|evening|afternoon|sup|hola *? *? $ & ~* * * * * *,
-      good morning|afternoon|evening *? $, how are you, you there, what is up`,
+      good morning|afternoon|evening *? $, how are you, you there, what is up, ^ yo|oi nora? $`,
   },
   thanks: {
     rank: 'fallback',

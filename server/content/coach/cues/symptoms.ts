@@ -18,7 +18,9 @@ export const SYMPTOM_CUES: Record<string, TopicCues> = {
       @diarrhoea, loose *? @stool,
       @stool .. loose|watery|liquid|runny|a_lot|all_the_time|too_much|urgent, dodgy|funny stomach,
       keep .. toilet|loo|bathroom, runny|loose *? stomach|bum|guts, stomach .. runny|loose,
-      accident & toilet|@stool`,
+      accident & toilet|@stool,
+      runny,
+      loo|toilet & runny|watery|loose`,
   },
   constipation: {
     rank: 'subject',
@@ -29,7 +31,8 @@ export const SYMPTOM_CUES: Record<string, TopicCues> = {
       irregular & ~period|cycle,
       bowel .. slow|sluggish|move,
       nothing .. moving & ~scale|weight,
-      piles, haemorrhoid, hemorrhoid`,
+      piles, haemorrhoid, hemorrhoid, get|become regular, regular again,
+      only going|go|been .. every .. day|days, going less`,
     hints: `toilet, prune, bowel`,
   },
   reflux: {
@@ -60,15 +63,17 @@ export const SYMPTOM_CUES: Record<string, TopicCues> = {
       @cannot *? eat !@food|meat|out, forget to eat, force .. eat|food, not want to eat,
       not feel like eating, not *? eating enough|much, nothing *? sound|appeal|look .. good|$,
       no interest|desire .. food|eat, eating .. chore, @cannot face .. food|eat,
-      @cannot .. enough food, off my food`,
-    hints: `appetite`,
+      @cannot .. enough food, off my food, food ... not interest|appeal,
+      @cannot be bothered .. eat`,
+    hints: `appetite, food & face|manage|force`,
   },
   'injection-site-reaction': {
     rank: 'subject',
     cues: `
       red|redness|itch|itchy|bruise|lump|bump|welt|rash|swollen|sore|mark|knot|blood|bleed|sting|raised
         & site|inject|jabbed|needle|where_i|spot|@injection_area|after_my_@injection & ~throat,
-      site reaction, bruise, itchy|red *? patch|circle|spot|ring, itchy`,
+      site reaction, bruise, itchy|red *? patch|circle|spot|ring, itchy,
+      red|itchy|pink|hard|sore *? bump|lump|mark|welt & thigh|arm|stomach|pen`,
   },
   'skin-sensitivity': {
     rank: 'subject',
@@ -77,7 +82,8 @@ export const SYMPTOM_CUES: Record<string, TopicCues> = {
       sensitive|tender|burning|tingly|tingling|sore *? skin,
       sunburn|sunburnt|sunburned & feel|like,
       allodynia, dysesthesia, dysaesthesia, pins and needles, tingle, clothes .. hurt,
-      sore|hurt|painful|sensitive|tender|sting .. skin, hurt .. touch`,
+      sore|hurt|painful|sensitive|tender|sting .. skin, hurt .. touch,
+      prickly|burning|tingly|sensitive|sore|raw ... skin`,
   },
   'taste-changes': {
     rank: 'subject',
@@ -96,14 +102,16 @@ export const SYMPTOM_CUES: Record<string, TopicCues> = {
       dry *? mouth|lips|throat, mouth|lips|tongue .. dry,
       breath & ~out|short of breath,
       halitosis, cotton mouth, cottonmouth, thirsty, parched, teeth, saliva,
-      mouth & ~taste|ulcer|water`,
+      mouth & ~taste|ulcer|water,
+      breath .. stink|smell|bad|awful|reek, bad|stinky|smelly breath`,
   },
   'feeling-cold': {
     rank: 'subject',
     cues: `
       cold & feel|always|am|so|hand|foot|time|constantly|get
         & ~cold drink|water|food|meal|lunch|turkey|brew|snack & ~a cold,
-      freezing, chilly, chills, shiver, @cannot get|stay|keep warm`,
+      freezing, chilly, chills, shiver, @cannot get|stay|keep warm, like ice, icy,
+      frozen & hand|foot|always`,
   },
   'muscle-cramps': {
     rank: 'subject',
@@ -126,7 +134,8 @@ export const SYMPTOM_CUES: Record<string, TopicCues> = {
       mood, moody, irritable, grumpy, snappy, cranky, anxious, anxiety, depressed, depression, sad,
       feel *? *? low|down|flat|blue|numb|meh|blah|emotional, tearful, weepy, cry, anhedonia,
       no joy, not enjoy, on edge, mental health, panic, angry, short tempered, snap at, apathy,
-      apathetic`,
+      apathetic, irritability, a bit down|low|flat, nothing .. exciting|fun|enjoyable,
+      lost interest & ~food`,
   },
   fatigue: {
     rank: 'subject',
@@ -134,8 +143,7 @@ export const SYMPTOM_CUES: Record<string, TopicCues> = {
       tired !of, tiredness, fatigue, exhausted, exhaustion,
       no|low|zero|more|any|little|lack_of *? energy, energy !drink|bar, knackered, shattered,
       wiped, drained, lethargic, sluggish, sleepy, worn out, run down, brain fog, foggy, nap, weak,
-      zonked, zombie, want to sleep, drag, keep my eyes open, fall asleep at|in|on,
-      no get up and go`,
+      zonked, zombie, want to sleep, drag, keep my eyes open, fall asleep at|in, no get up and go`,
   },
   headache: {
     rank: 'subject',
@@ -158,7 +166,8 @@ export const SYMPTOM_CUES: Record<string, TopicCues> = {
       first week|@injection|dose & tip|advice|know|expect|nervous,
       new to this, newbie, beginner tips,
       side effects .. expect|common|usual|typical|normal|likely|get`,
-    hints: `common, normal`,
+    hints: `
+      symptom, unwell, rough, poorly, feel *? *? awful|terrible|rubbish|ill|gross|off|crap|bad`,
   },
   'side-effect-duration': {
     rank: 'request',
@@ -171,7 +180,8 @@ export const SYMPTOM_CUES: Record<string, TopicCues> = {
       do|will it *? get better|easier,
       how long .. @symptom & ~hair,
       which|what day .. worst,
-      worse|worst|rough|rubbish|awful .. day|days after .. @injection|dose`,
+      worse|worst|rough|rubbish|awful .. day|days after .. @injection|dose,
+      which|what day ... worst|hardest`,
   },
   'no-side-effects': {
     rank: 'request',
@@ -180,7 +190,10 @@ export const SYMPTOM_CUES: Record<string, TopicCues> = {
       not feel *? anything|different|sick|nothing|a_thing & work|normal|mean|dud,
       feel *? nothing|fine|normal & work|dud,
       need|have to feel .. work,
-      is it *? working & no|not & ~lose|loss|weight|scale|hungry`,
+      is it *? working & no|not & ~lose|loss|weight|scale|hungry,
+      no|zero side effects,
+      bad sign & no|nothing,
+      nothing at all & feel|sign|normal`,
   },
   'serious-risks': {
     rank: 'subject',
@@ -203,7 +216,8 @@ export const SYMPTOM_CUES: Record<string, TopicCues> = {
       which|what day .. i .. @symptom|sick|worst, when do i *? get|feel .. @symptom|sick|worst,
       logged & @symptom & what|how|show|which,
       summarise|summarize|show|list .. symptom|side_effects,
-      how often|many & i log & @symptom`,
+      how often|many & i log & @symptom,
+      when do i .. feel worst|sick|bad`,
   },
   motivation: {
     rank: 'subject',
@@ -214,7 +228,8 @@ export const SYMPTOM_CUES: Record<string, TopicCues> = {
       failure, failing, hopeless, pep talk, encourage, encouragement, losing hope|faith|heart,
       so hard, defeated, what is the point, can not do this, over it, cheer me, gutted, keep going,
       rough|bad|hard|tough day|week, disappointed, sick|tired of, why bother, struggling $,
-      be bothered, @cannot|not see *? progress|results|difference|change`,
+      be bothered, @cannot|not see *? progress|results|difference|change, feel like giving up`,
+    hints: `struggle, ugh, worried, scared`,
   },
   celebrating: {
     rank: 'subject',
@@ -233,7 +248,7 @@ export const SYMPTOM_CUES: Record<string, TopicCues> = {
       cheat|cheating !day|meal, easy way out, judge me|you|us, be|feel judged, judgement, judgment,
       stigma, comment, tell .. @relative|people|anyone|everyone|others|work|boss,
       @relative|people|everyone ... say|ask|think|notice|criticise|nag|push|jealous|remark|supportive|disapprove
-        & ~@food|restaurant|protein|water,
+        & ~@food|restaurant|protein|water|breath|skin|hair|face|snore,
       secret, ashamed,
       embarrassed & ~burp|gas|fart|skin,
       nosy, food pusher, what .. say when|to, unsupportive`,

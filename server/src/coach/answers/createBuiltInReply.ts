@@ -4,6 +4,8 @@ import {
   createAskActions,
   createInstantReply,
   createSafetyReply,
+  describeEmergencyNumber,
+  fillTemplate,
   findInstantIntents,
   findPreviousTurn,
   listPreferenceOffers,
@@ -147,12 +149,18 @@ function answerTopics(
   };
 }
 
-function createClarification(message: ParsedMessage, { channel }: Question): CoachReply {
+/** Triage can miss indirect wording, so this reply also says where to get help. */
+function createClarification(
+  message: ParsedMessage,
+  { channel }: Question,
+  { profile }: CoachContext,
+): CoachReply {
   const questions = findNearestTopics(message).map((topic) => topic.question);
-  const text =
+  const template =
     channel === 'voice'
       ? `${CONVERSATION_TEXT.spokenUnknown} ${questions[0]}`
       : `${CONVERSATION_TEXT.unknown}\n\n${CONVERSATION_TEXT.suggestion}`;
+  const text = fillTemplate(template, () => describeEmergencyNumber(profile?.region ?? null));
   return {
     text,
     replyType: 'clarify',
@@ -185,5 +193,5 @@ export function createBuiltInReply(question: Question, context: CoachContext): C
     ? null
     : answerTopics(selectTopics(message, previous), question, context);
   if (facts.length > 0) return addFacts(reply, facts, question, context);
-  return reply ?? createClarification(message, question);
+  return reply ?? createClarification(message, question, context);
 }

@@ -8,7 +8,7 @@ import type { CoachTopic, TopicCues } from '../../../content/coach/types';
 const RANK_SCORES: Record<TopicCues['rank'], number> = {
   request: 14,
   subject: 10,
-  general: 7,
+  general: 5,
   fallback: 2,
 };
 const SCORE_PER_SLOT = 1.5;
@@ -22,6 +22,8 @@ const MAX_QUESTION_COUNT = 3;
 export interface RankedTopic {
   topic: CoachTopic;
   score: number;
+  /** False when only hints matched. */
+  hasCue: boolean;
 }
 
 export function findTopic(topicId: string | null): CoachTopic | undefined {
@@ -34,9 +36,11 @@ function scoreTopic(
   { rank, cues, hints }: TopicCues,
 ): number {
   const matches = message.findMatches(cues);
-  if (matches.length === 0) return 0;
+  const hintCount = hints ? message.findMatches(hints).length : 0;
+  if (matches.length === 0)
+    return SCORE_PER_EXTRA_MATCH * Math.min(hintCount, MAX_COUNTED_EXTRA_MATCH_COUNT);
   const slotCount = Math.max(...matches.map((match) => match.slotCount));
-  const extraMatchCount = matches.length - 1 + (hints ? message.findMatches(hints).length : 0);
+  const extraMatchCount = matches.length - 1 + hintCount;
   return (
     RANK_SCORES[rank] +
     SCORE_PER_SLOT * Math.min(slotCount, MAX_COUNTED_SLOT_COUNT) +
@@ -52,14 +56,14 @@ export function listQuestions(message: ParsedMessage): ParsedMessage[] {
     .slice(0, MAX_QUESTION_COUNT);
 }
 
-/** Returns the topics that have a cue in `message`, best first. */
+/** Returns the topics that have a cue or a hint in `message`, best first. */
 export function rankTopics(message: ParsedMessage): RankedTopic[] {
   const questions = listQuestions(message);
   return Object.entries(TOPIC_CUES)
     .flatMap(([topicId, cues]) => {
       const score = scoreTopic(message, questions, cues);
       const topic = score > 0 && findTopic(topicId);
-      return topic ? [{ topic, score }] : [];
+      return topic ? [{ topic, score, hasCue: score >= RANK_SCORES.fallback }] : [];
     })
     .sort((first, second) => second.score - first.score);
 }

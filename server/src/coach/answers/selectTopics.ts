@@ -10,7 +10,7 @@ const COOKS_AT_HOME = 'cook, make, recipe, homemade, home, diet';
 const GOES_OUT =
   'go, tonight, at, from, place, get, grab, best, option, pick, choose, what about, how about, ^ and';
 const REFERS_BACK =
-  'it, its, that, this, they, them, those, what can|should i do, what help, any tips|advice, how long|much|many|often';
+  'it, its, that, this, they, them, those, what can|should i do, what help, any tips|advice, how long|much|many|often, ones, instead, something, ^ why';
 const MAX_BACK_REFERENCE_WORD_COUNT = 12;
 
 function isFallback(topic: CoachTopic): boolean {
@@ -25,7 +25,9 @@ function isAboutEatingOut(message: ParsedMessage, bestTopic: CoachTopic | undefi
 
 /** Returns the topic of a second, separate question in `message`. */
 function findSecondTopic(message: ParsedMessage, firstTopic: CoachTopic): CoachTopic | undefined {
-  const topics = listQuestions(message).flatMap((question) => rankTopics(question)[0]?.topic ?? []);
+  const topics = listQuestions(message).flatMap(
+    (question) => rankTopics(question).find(({ hasCue }) => hasCue)?.topic ?? [],
+  );
   return topics.includes(firstTopic)
     ? topics.find((topic) => topic !== firstTopic && !isFallback(topic))
     : undefined;
@@ -33,10 +35,12 @@ function findSecondTopic(message: ParsedMessage, firstTopic: CoachTopic): CoachT
 
 /** Returns the one or two topics to answer, or none when Nora does not know the subject. */
 export function selectTopics(message: ParsedMessage, previous: PreviousTurn | null): CoachTopic[] {
-  const bestTopic = rankTopics(message)[0]?.topic;
+  const [best] = rankTopics(message);
+  const bestTopic = best?.hasCue ? best.topic : undefined;
   if (isAboutEatingOut(message, bestTopic)) return [findTopic('eating-out') ?? []].flat();
   if (bestTopic) return [bestTopic, findSecondTopic(message, bestTopic) ?? []].flat();
   const refersBack =
     message.tokens.length <= MAX_BACK_REFERENCE_WORD_COUNT && message.matches(REFERS_BACK);
-  return [(refersBack && findTopic(previous?.topicId ?? null)) || []].flat();
+  const previousTopic = refersBack ? findTopic(previous?.topicId ?? null) : undefined;
+  return [previousTopic ?? best?.topic ?? []].flat();
 }
