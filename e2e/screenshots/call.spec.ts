@@ -73,7 +73,7 @@ test('call', async ({ page, context, openApp }) => {
 
   await server.sendEvents(READY_EVENT, ...holdReply('greeting', GREETING, 99, SUGGESTIONS));
   await expect(page.getByTestId('current-word')).toBeVisible();
-  await pressButton('Interrupt Nora');
+  await pressButton('Just start talking, or tap to interrupt');
   await captureScreen(page, 'call-listening');
 
   await server.sendEvents(createCaption('thai', 'We’re having Thai tonight what should I get'));
@@ -88,7 +88,7 @@ test('call', async ({ page, context, openApp }) => {
   );
   await captureScreen(page, 'call-speaking');
 
-  await pressButton('Interrupt Nora');
+  await pressButton('Just start talking, or tap to interrupt');
   await pressButton('Mute');
   await pressButton('Type a question');
   await page.getByLabel('Your question').fill('And for dessert?');

@@ -34,10 +34,12 @@ function CallPanel({
           <Icon icon={icon} color="spokenWordTint" size={SIZE.iconLarge} />
         </View>
         <Column gap="xxs" isFlexible>
-          <Text role="heading" variant="cardTitle" color="onHero">
+          <Text role="heading" variant="cardTitle" color="onHero" maxFontSizeMultiplier={1.5}>
             {title}
           </Text>
-          <Text color="onHeroMuted">{message}</Text>
+          <Text color="onHeroMuted" maxFontSizeMultiplier={1.5}>
+            {message}
+          </Text>
         </Column>
       </Row>
       {children}

@@ -32,23 +32,19 @@ export function CallTranscript({
   const { exchanges, activeTurnId, ending } = state;
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
+  const currentWordRef = useRef<View>(null);
   const visibleHeightRef = useRef(0);
   const draggedAtMsRef = useRef(0);
   const isAnimated = !useReducedMotion();
 
-  const isAutoScrolling = (): boolean => Date.now() - draggedAtMsRef.current > AUTO_SCROLL_PAUSE_MS;
-
-  function scrollToWord(wordView: View): void {
-    if (!contentRef.current || !isAutoScrolling()) return;
-    wordView.measureLayout(contentRef.current, (_left, top, _width, height) => {
+  /** Follows the highlighted word while Nora speaks, and the newest caption otherwise. */
+  function scrollToLatest(): void {
+    if (!contentRef.current || Date.now() - draggedAtMsRef.current < AUTO_SCROLL_PAUSE_MS) return;
+    if (activeTurnId === null) return scrollRef.current?.scrollToEnd({ animated: isAnimated });
+    currentWordRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const y = Math.max(0, top + height - visibleHeightRef.current * CURRENT_WORD_POSITION);
       scrollRef.current?.scrollTo({ y, animated: isAnimated });
     });
-  }
-
-  function scrollToCaption(): void {
-    if (activeTurnId === null && isAutoScrolling())
-      scrollRef.current?.scrollToEnd({ animated: isAnimated });
   }
 
   return (
@@ -63,9 +59,9 @@ export function CallTranscript({
       keyboardShouldPersistTaps="handled"
       onLayout={(event) => {
         visibleHeightRef.current = event.nativeEvent.layout.height;
-        scrollToCaption();
+        scrollToLatest();
       }}
-      onContentSizeChange={scrollToCaption}
+      onContentSizeChange={scrollToLatest}
       onScrollBeginDrag={() => {
         draggedAtMsRef.current = Date.now();
       }}
@@ -84,7 +80,8 @@ export function CallTranscript({
                   reply={reply}
                   session={session}
                   isActive={reply.turnId === activeTurnId}
-                  onCurrentWordChange={scrollToWord}
+                  currentWordRef={currentWordRef}
+                  onCurrentWordChange={scrollToLatest}
                 />
               ) : null}
               {replyText && !isLatest ? (
@@ -102,6 +99,6 @@ export function CallTranscript({
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flex: 1 },
+  scrollView: { flex: 1, minHeight: 120 },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.md },
 });

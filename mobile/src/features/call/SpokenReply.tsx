@@ -1,5 +1,5 @@
 import { countPlayedWords } from '@evenweek/domain';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles, Text } from '@/design';
@@ -53,7 +53,9 @@ interface SpokenReplyProps {
   reply: Reply;
   session: CallSession;
   isActive: boolean;
-  onCurrentWordChange: (wordView: View) => void;
+  /** Set to the highlighted word. */
+  currentWordRef: Ref<View>;
+  onCurrentWordChange: () => void;
 }
 
 /** The latest reply. The highlight is read from the player's position on every frame. */
@@ -61,10 +63,11 @@ export function SpokenReply({
   reply,
   session,
   isActive,
+  currentWordRef,
   onCurrentWordChange,
 }: SpokenReplyProps): ReactNode {
   const styles = useStyles();
-  const currentWordRef = useRef<View>(null);
+
   const [playedWordCount, setPlayedWordCount] = useState(0);
   useAnimationFrame(isActive, () =>
     setPlayedWordCount(countPlayedWords(reply.words, session.getPlaybackPositionMs())),
@@ -73,7 +76,7 @@ export function SpokenReply({
 
   const reportCurrentWord = useEffectEvent(onCurrentWordChange);
   useEffect(() => {
-    if (currentWordRef.current) reportCurrentWord(currentWordRef.current);
+    reportCurrentWord();
   }, [currentIndex]);
 
   return (

@@ -6,7 +6,7 @@ const NOISE_WORDS = createWordSet(`
   a the and an am him i it in on of to up
 `);
 const BACKCHANNEL_WORDS = createWordSet('yeah yes yep ok okay right sure see good great cool wow');
-const STOP_WORDS = createWordSet('stop wait no sorry nora actually hold hang');
+const STOP_WORDS = createWordSet('stop wait help no sorry nora actually hold hang');
 const STOP_REQUEST = /^((nora|please|okay|no) )*((stop|wait|hold on|hang on)( |$))+(please|nora)?$/;
 const ECHO_WORD_RATIO = 0.7;
 const MIN_INTERRUPTION_WORD_COUNT = 2;
