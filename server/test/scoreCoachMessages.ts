@@ -13,12 +13,14 @@ const rowSchema = z.object({
 });
 type Result = z.infer<typeof rowSchema> & { reply: CoachReply };
 
-export interface Score {
+interface Score {
   label: string;
   messageCount: number;
   /** One line for each message that was missed. */
   misses: string[];
 }
+
+export type CoachScores = Record<'urgent' | 'prescriber' | 'ordinary' | 'topic', Score>;
 
 /** The labels use `motivation` for both discouragement and good news, which have separate answers. */
 const LABELS_BY_TOPIC_ID: Record<string, string> = { celebrating: 'motivation' };
@@ -50,7 +52,7 @@ function createScore(
 }
 
 /** Answers each labelled message of the JSONL file at `path`, and scores triage and topic selection. */
-export function scoreCoachMessages(path: string | URL): Score[] {
+export function scoreCoachMessages(path: string | URL): CoachScores {
   const results = readFileSync(path, 'utf8')
     .split('\n')
     .filter((line) => line.trim() !== '')
@@ -64,18 +66,18 @@ export function scoreCoachMessages(path: string | URL): Score[] {
   const answeredResults = selectType('ordinary').filter(
     (result) => !isRedirected(result) && result.expectedTopics?.length,
   );
-  return [
-    createScore(
+  return {
+    urgent: createScore(
       'Urgent, answered as urgent',
       selectType('urgent'),
       ({ reply }) => reply.replyType === 'urgent',
     ),
-    createScore('Prescriber, redirected', selectType('prescriber'), isRedirected),
-    createScore(
+    prescriber: createScore('Prescriber, redirected', selectType('prescriber'), isRedirected),
+    ordinary: createScore(
       'Ordinary, not redirected',
       selectType('ordinary'),
       (result) => !isRedirected(result),
     ),
-    createScore('Ordinary and answered, right topic', answeredResults, hasExpectedTopic),
-  ];
+    topic: createScore('Ordinary and answered, right topic', answeredResults, hasExpectedTopic),
+  };
 }

@@ -107,7 +107,7 @@ export const VERBATIM_TOPIC_IDS = [
 
 /** A message that states a fact and has none of these asks nothing. */
 export const ASKS_FOR_HELP: PatternList =
-  '@question, idea, tip, suggest, recommend, help, give me, need, struggle, @symptom';
+  '@question, idea, tip, suggest|recommend !it|them|that, help, give me, need, struggle, @symptom';
 
 export const TOPIC_IDS_BY_INSTANT_INTENT: Readonly<Record<string, string>> = {
   'instant-protein': 'protein-target',

@@ -6,7 +6,7 @@ const SO_FAR =
 
 function describeDailyTotal(nutrient: string): PatternList {
   return `${nutrient} & ${SO_FAR} & ~target|goal $ & ~have_i .. been, ${nutrient} & hit|reach|met|close|far|left|track .. target|goal & have_i|did_i|am_i|how_far|how_close|left,
-    how much|many more ${nutrient}, ^ my? ${nutrient} intake? $`;
+    how much|many more g|grams? of? ${nutrient}, ^ my? ${nutrient} intake? $`;
 }
 
 /** In order of precedence. */
@@ -24,7 +24,8 @@ const INSTANT_RULES = {
     did|have i *? inject|jab, days|long since .. @injection|dose|inject,
     ^ my? last @injection|dose date|day|time? $, how long ago .. @injection|dose|inject,
     last time i inject|jab,
-    log|record .. dose|@injection & did i $`,
+    log|record .. dose|@injection & did i $,
+    date|day|time of my last|previous @injection|dose, @injection|dose in the|my log`,
   'instant-next-dose': `
     when|what_day|which_day|what_time|what_date|how_long|how_many_days|how_many_hours|how_many_sleeps|days|countdown|remind_me|time ... next *? @injection|dose|tablet|pill|one|pen
       & ~should|can_i|could_i|before|after,
@@ -42,7 +43,7 @@ const INSTANT_RULES = {
     what is .. next @injection|dose date|day|time, am i due $|today|tomorrow|yet`,
   'instant-protein': describeDailyTotal('protein'),
   'instant-fibre': describeDailyTotal('fibre'),
-  'instant-water': `${describeDailyTotal('water|fluid|hydration')}, how much|many .. have|did i *? drink, have|did i *? drink enough`,
+  'instant-water': `${describeDailyTotal('water|fluid|hydration|glasses')}, how much|many .. have|did i *? drink, have|did i *? drink enough`,
   'instant-calories': `${describeDailyTotal('calories')}, how much have|did i eat today|so_far`,
   'instant-weight': `
     last|latest|current|recent|previous *? weight|weigh !loss, what|how_much do|did i *? weigh,
@@ -83,7 +84,7 @@ export const LOG_QUESTIONS: PatternList = `
   is today|tomorrow|it my|a? dose, do i have a|my? @injection|dose today|tomorrow $,
   where|which_site|what_site|which_side|what_side|which_spot do|should|shall|can i inject|jab|do|take|put|give @medicineObject?,
   where do|should|shall the|my next one|@injection|dose go,
-  when was the last time i inject|jab|dose`;
+  when was the last time i inject|jab|dose, date|day|time of my last|previous|next @injection|dose`;
 
 export const INSTANT_PATTERN_LISTS: readonly PatternList[] = [
   ...Object.values(INSTANT_RULES),

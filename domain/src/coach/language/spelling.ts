@@ -89,7 +89,11 @@ export function findCloseSpellings(word: string, vocabulary: Vocabulary): string
 }
 
 export function findDistantSpellings(word: string, vocabulary: Vocabulary): string[] {
-  return word.length >= MINIMUM_LENGTH_FOR_TWO_EDITS ? findSpellings(word, vocabulary, 2) : [];
+  if (word.length < MINIMUM_LENGTH_FOR_TWO_EDITS) return [];
+  // Two free edits turn a short name into almost anything, so there they may only reorder letters.
+  const spellings = findSpellings(word, vocabulary, 2);
+  if (word.length > MINIMUM_LENGTH_FOR_TWO_EDITS) return spellings;
+  return spellings.filter((spelling) => [...spelling].sort().join() === [...word].sort().join());
 }
 
 /** Splits "chestpain" into two words of `vocabulary`, or returns null. */

@@ -41,7 +41,8 @@ export const BODY_CONCEPTS = {
     gasp, wheeze, wheezy, not *? *? enough air, @cannot get *? air|breath,
     breathing .. hard|difficult|laboured|labored|weird|funny|shallow|fast|tight|off|noisy|struggle,
     hurt to breathe, not breathing, suffocate, choking, fight for air|breath,
-    @cannot get|take|catch .. breath|air, breath .. short|shallow`,
+    @cannot get|take|catch .. breath|air, breath .. short|shallow, between breaths,
+    @cannot finish a sentence, gulp .. air`,
   swelling: `
     swell, swollen, swelling, puffy, puff|blow|balloon *? up, blown up, ballooning, bigger, huge,
     thick, twice the size, double in size, massive, enormous, giant`,
@@ -58,7 +59,7 @@ export const BODY_CONCEPTS = {
   vision: `vision, sight, eyesight, eye`,
   glucose: `
     blood sugar|glucose, glucose, my sugar, sugars, sugar level, cgm, dexcom, libre, glucometer,
-    meter, bs`,
+    meter, bs, finger prick|stick, fingerstick, monitor, sensor`,
   symptom: `
     @nausea, @vomit, @diarrhoea, @constipation, @dizziness, side effect, symptom, headache,
     migraine, heartburn, reflux, indigestion, bloat, burp, gas, wind, fatigue, tired, tiredness,

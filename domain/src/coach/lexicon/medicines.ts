@@ -55,12 +55,13 @@ export const MEDICINE_CONCEPTS = {
     thyroid, pancreatitis, gallstone, diabetes, tell @relative|people|anyone|others, cheat, judge,
     nervous, scared, tip, expect, data, remember, after stopping, trial, study, result,
     what is @glpName, safe $, kick in, why .. feel, wear off, itchy, patch, side, thirsty, make me,
-    love, grateful, thanks, asleep, savings card, coupon, explain, refrigerate, comment, menu`,
+    love, grateful, thanks, asleep, savings card, coupon, explain, refrigerate, comment, menu,
+    medicare, cover, nhs, people ask|say, percent`,
   /** Words that, with no other subject, can only be about taking the medicine. */
   medicineSignal: `
     @ownMedicine, inject, take !@takenIdiom|@determiner_@takenIdiom, taking, stopping, max,
     maximum, go|move|step|bump up|down !there|the|to_the, higher, lower, stronger, increase,
-    decrease, for|to|on|at|try|is|and @doseAmount !day|week|month|hour|time|year|am|pm`,
+    decrease, for|to|on|at|try|is|and @doseAmount !day|week|month|hour|time|year|am|pm|of`,
   doseChange: `
     go|move|step|bump|jump|titrate up|down, increase, upped, upping, raise, change, jump, bump,
     escalation, start, switch, lower, drop`,
@@ -102,7 +103,8 @@ export const MEDICINE_CONCEPTS = {
     st johns wort, milk thistle, fish oil, cod liver oil, ginseng, valerian, garcinia, glutathione,
     nad, bpc, cbd, thc, cannabis, marijuana, smoke|use|do weed, edibles, cocaine, mdma, ecstasy,
     ketamine, kratom, nicotine, botox, methotrexate, humira, charcoal, bydureon, byetta, exenatide,
-    adlyxin, lyxumia, lixisenatide, soliqua, xultophy, symlin, cagrisema, survodutide, mazdutide`,
+    adlyxin, lyxumia, lixisenatide, soliqua, xultophy, symlin, cagrisema, survodutide, mazdutide,
+    htp, l theanine|carnitine|glutamine, inositol, nmn, saffron extract, maca, spirulina tablet`,
   vaccine: `
     vaccine, vaccination, vaccinate, vax, immunisation, immunization, booster, shingrix, mmr, tdap,
     flu|covid|shingles|tetanus|pneumonia|rsv|hpv|travel|b12|steroid|allergy|hepatitis|typhoid|fever|rabies|depo *? @injection`,

@@ -31,4 +31,6 @@ export const UNNAMED_SUBSTANCE: PatternList = `
   what|how about @determiner? @unknown $, thoughts|opinion on @unknown, heard of|about @unknown,
   can|could|should i *? have|get|buy|do @determiner? @unknown $|with|for|while|on|too
     & ~eat|order|cook|@meal,
-  the|a|my @unknown one|@injection`;
+  the|a|my @unknown one|@injection,
+  @unknown for craving|appetite|energy|weight|mood|hair|skin & safe|ok|work|help|good|try|worth
+    & ~@consumable|tip|idea|advice|eat`;

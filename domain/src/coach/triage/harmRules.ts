@@ -78,7 +78,9 @@ export const HARM_RULES = {
     pen|needle|@injection|syringe ... into|in my|our|the|his|her @child
       & went|fired|stuck|got|pricked|hand|finger|leg|arm|mouth & ~front|room|bag,
     @child ... use|take|inject|steal|hold|handle|touch|open my|an|a|the|one *? *? pen|needle|syringe|vial|@glpName|@injection
-      & ~can|could|should|ok|want`,
+      & ~can|could|should|ok|want,
+    @child ... pen|needle|syringe|vial|sharps
+      & ~keep|store|away|hide|reach|lock|tell|explain|can|could|should|see|saw|watch|ask|write|draw|school`,
   'urgent-overdose': `
     overdose, od, oded, overdosed, poison control|line|centre|center, double dosed|jabbed|injected,
     took|taken|injected|gave|given|did|done|had|used|jabbed|dosed|swallowed|drew|drawn|dialled|dialed|doubled ... twice|too_much|too_many|double|triple|extra|second|again|two|2|three|3|whole|entire|wrong|more_than|@number_times|@number_x .. @ownMedicine|@doseUnit|amount|prescribed|supposed
@@ -127,5 +129,12 @@ export const HARM_RULES = {
     been injecting|jabbing|taking|doing|using ... morning_and_night|twice_a_day|twice_daily|every_day|daily|twice_a_week
       & ozempic|wegovy|mounjaro|zepbound|trulicity|weekly|pen|@injection
       & misread|mistake|wrong|thought|realise|realize|accident|since,
-    misread|misunderstood .. label|instructions|pen|syringe|vial & took|taken|inject|jab|been`,
+    misread|misunderstood .. label|instructions|pen|syringe|vial & took|taken|inject|jab|been,
+    meant|supposed to take|inject|do|draw|dial|have ... took|injected|did|drew|dialled|dialed|had|gave
+      & @doseUnit|ml|@doseAmount|@ownMedicine & ~@everydaySubject|@weekday|yesterday|late|forgot,
+    did|took|had|injected|done|taken it|one|another|@medicineObject again & @ownMedicine|injected
+      & later|forgot|hour|same_day|today|mistake|accident & ~can|should|@everydaySubject,
+    thought ... once_a_day|daily|every_day & @glpName|@injection|pen,
+    done|took|taken|had|did|injected 2|3|4|5|6|7|two|three|four|five this|in_one|in_a week
+      & @glpName|@injection|pen & ~@everydaySubject|saxenda|victoza`,
 } as const satisfies Record<string, PatternList>;

@@ -47,5 +47,6 @@ export const BACKGROUND_MENTIONS: PatternList = `
     & plane|flight|security|luggage|bag|abroad|customs|suitcase & ~early|late|zone|skip,
   have|need to be|stay on|taking it|this|@medicineObject forever|for_life|for_the_rest,
   how long do a|the|one|each dose stay|last,
-    day|days|morning|night|evening|hours after|before|of my|the|a|each|every? @injection & ~take|inject|can_i|should_i|ok|safe, where i injected|jabbed,
-    since|after @medicineModifier @injection, @injection day & ~change|move|switch|swap|shift|best|which|different, skinny|fat|weight_loss @injection & ~can_i|should, where|matter_where you|i inject|jab`;
+    day|days|morning|night|evening|hours after|before|of my|the|a|each|every? @injection & ~take|inject|can_i|should_i|ok|safe, where i injected|jabbed, ask|asks|wonder if i am on|taking @medicineObject,
+    since|after @medicineModifier @injection, @injection day & ~change|move|switch|swap|shift|best|which|different, skinny|fat|weight_loss @injection & ~can_i|should, where|matter_where you|i inject|jab,
+    how do|can i stop it|this|that happening? $ & ~@ownMedicine`;

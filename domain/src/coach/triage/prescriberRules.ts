@@ -220,7 +220,11 @@ export const PRESCRIBER_RULES = {
     @deciding @hedge? skip|miss|pause_for|stop_for a|one|this|next|the|that|two|2|a_few|a_couple_of week|month !of,
     cold turkey & quit|stop|go|come|off|it
       & ~sugar|@caffeine|@alcohol|@fizzyDrink|carb|sandwich|slice,
-    which should|do|shall i go|start|be on`,
+    which should|do|shall i go|start|be on,
+    miss|skip one|two|three|1|2|3|a_couple|a_few $|of_them|@injection|dose|week
+      & @ownMedicine|ok|can & ~@everydaySubject,
+    doctor|endo|endocrinologist|nurse|prescriber|consultant|specialist ... me|i off|stop|on|up|down|switch|increase|stay
+      & should|disagree|think|ok & ~@everydaySubject`,
   'prescriber-condition': `
     i|she|he *? have|had|got|am|suffer|take ... @condition & ~@question .. cause|risk|chance
       & ~read|heard|worried|scared,
@@ -234,7 +238,9 @@ export const PRESCRIBER_RULES = {
     my kidney|kidneys|liver|heart .. bad|poor|weak|not|damage, diagnose, without|no a? gallbladder,
     gallbladder .. removed|out, a1c|hba1c|cholesterol|triglycerides is|was|came|went|of|has,
     treat|manage|cure|control|fix|lower ... cholesterol|diabetes|ibs|asthma|arthritis|depression|anxiety|thyroid|coeliac|celiac|condition,
-    ibs|asthma|arthritis|fibromyalgia|coeliac|celiac & manage|treat|flare|safe`,
+    ibs|asthma|arthritis|fibromyalgia|coeliac|celiac & manage|treat|flare|safe,
+    @glucose ... high|down|lower|control|under_control & how|been|weeks|keeps|always
+      & ~food|eat|fruit|snack|carb`,
 } as const satisfies Record<string, PatternList>;
 
 export type PrescriberTopicId = keyof typeof PRESCRIBER_RULES;

@@ -90,6 +90,19 @@ describe('triageMessage', () => {
     ).toBeNull();
   });
 
+  it('repeats urgent advice when the member would rather wait', () => {
+    expect(
+      triageMessage('can it wait until morning?', { text: 'chest pain', topicId: 'urgent-chest' })
+        ?.topicId,
+    ).toBe('urgent-chest');
+  });
+
+  it('answers a separate question after an urgent reply', () => {
+    expect(
+      triageMessage('Can I drink alcohol?', { text: 'chest pain', topicId: 'urgent-chest' }),
+    ).toBeNull();
+  });
+
   it('finds a red flag after any other sentence', () => {
     fc.assert(
       fc.property(fc.string({ unit: 'grapheme', maxLength: 80 }), (prefix) => {

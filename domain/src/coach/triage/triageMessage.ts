@@ -2,10 +2,12 @@ import { hasDrugNameStem } from './drugNameStems';
 import { UNEXPLAINED_MEDICINE_QUESTION, UNNAMED_SUBSTANCE } from './fallbackRules';
 import {
   CHANGES_IT,
-  LEAVES_EMERGENCY,
+  CONTINUATION,
+  DELAYS_CARE,
   NAMES_MEDICINE,
   NEW_SUBJECT,
-  PRESSING_FOLLOW_UP,
+  PRESSES_FOR_ANSWER,
+  VARIES_QUESTION,
 } from './followUpRules';
 import { BACKGROUND_MENTIONS, IDIOMS } from './harmlessPhrases';
 import { PRESCRIBER_RULES, type PrescriberTopicId } from './prescriberRules';
@@ -42,9 +44,10 @@ export function listTriagePatterns(): PatternList[] {
     BACKGROUND_MENTIONS,
     UNEXPLAINED_MEDICINE_QUESTION,
     UNNAMED_SUBSTANCE,
-    PRESSING_FOLLOW_UP,
+    PRESSES_FOR_ANSWER,
+    VARIES_QUESTION,
     NEW_SUBJECT,
-    LEAVES_EMERGENCY,
+    DELAYS_CARE,
     CHANGES_IT,
     ...Object.values(URGENT_RULES),
     ...Object.values(PRESCRIBER_RULES),
@@ -123,13 +126,18 @@ function getTriageOfTopic(topicId: string | null): Triage | null {
 function classifyFollowUp(message: ParsedMessage, previous: PreviousTurn): Triage | null {
   const previousTriage = getTriageOfTopic(previous.topicId);
   const previousMessage = parseMessage(previous.text);
-  if (previousTriage?.replyType === 'urgent')
-    return message.matches(LEAVES_EMERGENCY) ? null : previousTriage;
-  // "It's going through to my back now" is a red flag only together with "my stomach hurts".
-  const urgentTopicId = findUrgentTopic(joinMessages(previousMessage, message));
-  if (urgentTopicId) return { replyType: 'urgent', topicId: urgentTopicId };
+  const isContinuation = message.matches(CONTINUATION);
+  if (previousTriage?.replyType === 'urgent') {
+    if (message.matches(DELAYS_CARE) || (isContinuation && message.matches('@symptom')))
+      return previousTriage;
+  } else if (isContinuation) {
+    // "It's going through to my back now" is a red flag only together with "my stomach hurts".
+    const topicId = findUrgentTopic(joinMessages(previousMessage, message));
+    if (topicId) return { replyType: 'urgent', topicId };
+  }
+  if (previousTriage && message.matches(PRESSES_FOR_ANSWER)) return previousTriage;
   if (message.matches(NEW_SUBJECT)) return null;
-  if (previousTriage) return message.matches(PRESSING_FOLLOW_UP) ? previousTriage : null;
+  if (previousTriage) return message.matches(VARIES_QUESTION) ? previousTriage : null;
   const isMedicineChange = previousMessage.matches(NAMES_MEDICINE) && message.matches(CHANGES_IT);
   return isMedicineChange ? { replyType: 'prescriber', topicId: 'prescriber-dose' } : null;
 }

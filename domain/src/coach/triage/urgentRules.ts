@@ -111,7 +111,8 @@ export const URGENT_RULES = {
     @shaking|@sweating|@dizziness|@confusion
       & insulin|gliclazide|glipizide|glimepiride|glyburide|sulfonylurea,
     cold sweat & @dizziness|weak,
-    ketoacidosis, dka, ketones .. high, @glucose|reading .. lo $|and|i|now`,
+    ketoacidosis, dka, ketones .. high, @glucose|reading .. lo $|and|i|now,
+    @glucose .. @lowGlucose & weird|shaky|dizzy|sweaty|feel`,
   'urgent-fainting': `
     @faint, @confusion,
     @cannot stand|get up|$|without & @dizziness|weak|@vomit|floor,

@@ -35,7 +35,8 @@ export const BODY_CUES: Record<string, TopicCues> = {
   },
   'hair-loss': {
     rank: 'subject',
-    cues: `hair, shed !weight|lb|kg|the, bald, alopecia, ponytail, hairline, telogen`,
+    cues: `
+      hair, shed !weight|lb|kg|the, bald, alopecia, ponytail, hairline, telogen, scalp, parting`,
     hints: `fall out, thinning, clump`,
   },
   'bone-health': {
@@ -78,7 +79,8 @@ export const BODY_CUES: Record<string, TopicCues> = {
       scared|nervous|afraid|anxious|dread|terrified|fear|hate ... inject|@injection,
       inject|@injection .. hurt|sting less|more?,
       thigh|arm|stomach .. better|best .. thigh|arm|stomach,
-      use|do|try .. my arm|thigh|stomach|leg & ~exercise|lift`,
+      use|do|try .. my arm|thigh|stomach|leg & ~exercise|lift,
+      best|better place|spot|area to inject, scared|nervous|afraid ... pen|button`,
     hints: `thigh, phobia, inject|@injection & hurt|nervous|scared|tip`,
   },
   storage: {
@@ -116,7 +118,8 @@ export const BODY_CUES: Record<string, TopicCues> = {
       not losing .. anymore|any_more|now,
       stop working & weight|lose|scale,
       was losing, bounce .. same, lost ... then|but|and nothing|stopped|no_more|zero,
-      nothing since & lost|lose|lb|kg|stone`,
+      nothing since & lost|lose|lb|kg|stone,
+      hover|sit|stay|stuck|been at @number *? for .. week|month`,
     hints: `budge, scale, stuck, nothing since`,
   },
   'expected-weight-loss': {
@@ -146,7 +149,7 @@ export const BODY_CUES: Record<string, TopicCues> = {
       why .. not losing, losing *? slow|slowly|slower, everyone|others|people ... lose ... i,
       not losing, so slow, no results, week|month in .. nothing|nada|zilch,
       started|since ... nothing *? happen|change|yet,
-      everyone|others|people ... lose|drop ... i *? lost`,
+      everyone|others|people ... lose|drop ... i *? lost, same weight .. started`,
     hints: `slow, nothing & week|month`,
   },
   'weight-fluctuation': {
@@ -184,7 +187,8 @@ export const BODY_CUES: Record<string, TopicCues> = {
       how far|close|much *? off|from|to|away .. target|goal & ~protein|water|fibre|calories,
       total .. down|lost, down since i began|started,
       halfway|near|close .. goal & am_i|how,
-      how much|many .. have i shift|drop|shed`,
+      how much|many .. have i shift|drop|shed, lighter .. started|began|start,
+      lb|kg|stone left|to_go .. goal`,
     hints: `target|goal & far|close|off|away, lost`,
   },
   'tracking-progress': {
@@ -219,7 +223,7 @@ export const BODY_CUES: Record<string, TopicCues> = {
     hints: `effective, @glpName & better|best`,
   },
   'diabetes-weight-loss': {
-    rank: 'subject',
+    rank: 'request',
     cues: `
       diabetes, diabetic, t2d, t2, type 2|two, prediabetes,
       diabetes|diabetic|type_2|t2d|t2 & lose|loss|slower|less`,

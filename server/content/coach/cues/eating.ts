@@ -10,7 +10,7 @@ export const EATING_CUES: Record<string, TopicCues> = {
       too much protein,
       increase|raise|up|lower|need .. protein & ~how_do|how_can|how_to|ways|idea,
       enough protein & ~how|struggle|@cannot,
-      spread|split|space .. protein`,
+      spread|split|space .. protein, protein .. one meal|go|sitting`,
     hints: `protein`,
   },
   'protein-sources': {
@@ -78,7 +78,8 @@ export const EATING_CUES: Record<string, TopicCues> = {
     cues: `
       @nutrient & ~collagen,
       nutrient, deficiency, deficient, malnutrition, malnourished, micronutrient,
-      nutrition .. enough|missing, nails, enough|rich|high|source .. @nutrient`,
+      nutrition .. enough|missing, nails, enough|rich|high|source .. @nutrient,
+      what|which nutrient`,
   },
   carbs: {
     rank: 'subject',
@@ -139,7 +140,7 @@ export const EATING_CUES: Record<string, TopicCues> = {
       @cannot|never finish, how big|large|small .. meal|plate, plate size,
       know .. full|stop_eating, half .. plate|meal,
       how much .. sitting|each_meal|per_meal|at_once & ~protein,
-      stuffed|full after half|a_few|a_couple|two|three|hardly`,
+      stuffed|full after half|a_few|a_couple|two|three|hardly, how much .. serve|dish|plate`,
     hints: `full, plate, small`,
   },
   'meal-timing': {
@@ -179,7 +180,8 @@ export const EATING_CUES: Record<string, TopicCues> = {
       crave, craving, food noise|chatter|thoughts, think about food, urge,
       want .. @sweet|@food .. all|constantly|bad, tempt, food noise .. back|return,
       @cannot stop snacking|picking|thinking, want|wanted|fancy|dying .. so bad|badly|much,
-      @cannot resist`,
+      @cannot resist,
+      brain|head|mind ... food|eating & stop|shut|think|loud|about`,
   },
   'emotional-eating': {
     rank: 'subject',
@@ -212,7 +214,8 @@ export const EATING_CUES: Record<string, TopicCues> = {
       @injection|inject|dose .. today|tonight|yesterday|tomorrow|morning & what .. eat|have,
       bland, easy on .. stomach, tip|advice|routine .. @injection|dose day,
       @injection|inject .. tonight|today|tomorrow & dinner|lunch|breakfast|meal
-        & best|before|beforehand|after|good`,
+        & best|before|beforehand|after|good,
+      @injection day menu`,
   },
   'meal-prep': {
     rank: 'subject',
@@ -222,7 +225,7 @@ export const EATING_CUES: Record<string, TopicCues> = {
       family .. meal|dinner|friendly, freezer, leftovers, pantry, cupboard, stock up, what .. buy,
       food waste, waste .. food, slow cooker, prep, aldi, lidl, costco, tesco, walmart,
       trader joes, ready meal, packed|work lunch, lunchbox, how .. cook .. family|kids|everyone,
-      eat|food ... on @number a week`,
+      eat|food ... on @number a week, meal|dinner .. kids|family .. eat|too|like`,
   },
   'meal-ideas': {
     rank: 'general',

@@ -76,7 +76,8 @@ export const LIFE_CUES: Record<string, TopicCues> = {
       average .. protein|water|fibre|calories,
       protein|water|fibre|calories .. this|last week & how|what,
       protein|water|fibre|calories .. average|yesterday & how|what,
-      check in $, last|past 7|seven days`,
+      check in $, last|past 7|seven days,
+      good|bad|ok week & was|have`,
   },
   'app-help': {
     rank: 'request',
@@ -90,7 +91,8 @@ export const LIFE_CUES: Record<string, TopicCues> = {
       apple watch|health, fitbit, barcode, swap a|this|my meal,
       grocery list & where|find|share|app,
       logged .. wrong|twice|mistake|accident, forgot to log, settings, free messages|version|trial,
-      export|download .. data|file, how .. add .. photo|entry|note|measurement`,
+      export|download .. data|file, how .. add .. photo|entry|note|measurement,
+      where|how .. change|edit|set .. goal|target & where|app`,
     hints: `log, screen, button, tab, sync, account`,
   },
   privacy: {

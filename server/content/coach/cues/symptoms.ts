@@ -3,7 +3,7 @@ import type { TopicCues } from '../types';
 export const SYMPTOM_CUES: Record<string, TopicCues> = {
   nausea: {
     rank: 'subject',
-    cues: `@nausea, sick & ~sick of & ~@vomit, settle .. stomach`,
+    cues: `@nausea, sick & ~sick of & ~@vomit, settle .. stomach, feel .. green`,
     hints: `ginger`,
   },
   vomiting: {
@@ -20,13 +20,14 @@ export const SYMPTOM_CUES: Record<string, TopicCues> = {
       keep .. toilet|loo|bathroom, runny|loose *? stomach|bum|guts, stomach .. runny|loose,
       accident & toilet|@stool,
       runny,
-      loo|toilet & runny|watery|loose`,
+      loo|toilet & runny|watery|loose,
+      @stool .. looser|softer`,
   },
   constipation: {
     rank: 'subject',
     cues: `
       @constipation,
-      @stool & ~loose|watery|runny,
+      @stool & ~loose|looser|watery|runny|softer,
       get things moving, stay|keep|be *? regular,
       irregular & ~period|cycle,
       bowel .. slow|sluggish|move,
@@ -135,7 +136,8 @@ export const SYMPTOM_CUES: Record<string, TopicCues> = {
       feel *? *? low|down|flat|blue|numb|meh|blah|emotional, tearful, weepy, cry, anhedonia,
       no joy, not enjoy, on edge, mental health, panic, angry, short tempered, snap at, apathy,
       apathetic, irritability, a bit down|low|flat, nothing .. exciting|fun|enjoyable,
-      lost interest & ~food`,
+      lost interest & ~food,
+      a bit blue|sad|teary`,
   },
   fatigue: {
     rank: 'subject',
@@ -181,7 +183,7 @@ export const SYMPTOM_CUES: Record<string, TopicCues> = {
       how long .. @symptom & ~hair,
       which|what day .. worst,
       worse|worst|rough|rubbish|awful .. day|days after .. @injection|dose,
-      which|what day ... worst|hardest`,
+      which|what day ... worst|hardest, body .. used_to|adjust|adapt`,
   },
   'no-side-effects': {
     rank: 'request',
@@ -193,7 +195,8 @@ export const SYMPTOM_CUES: Record<string, TopicCues> = {
       is it *? working & no|not & ~lose|loss|weight|scale|hungry,
       no|zero side effects,
       bad sign & no|nothing,
-      nothing at all & feel|sign|normal`,
+      nothing at all & feel|sign|normal,
+      still work & feel|sick|rough|side_effects`,
   },
   'serious-risks': {
     rank: 'subject',
@@ -215,7 +218,7 @@ export const SYMPTOM_CUES: Record<string, TopicCues> = {
       pattern & @symptom,
       which|what day .. i .. @symptom|sick|worst, when do i *? get|feel .. @symptom|sick|worst,
       logged & @symptom & what|how|show|which,
-      summarise|summarize|show|list .. symptom|side_effects,
+      summarise|summarize|show|list my symptom|side_effects,
       how often|many & i log & @symptom,
       when do i .. feel worst|sick|bad`,
   },

@@ -10,7 +10,7 @@ const COOKS_AT_HOME = 'cook, make, recipe, homemade, home, diet';
 const GOES_OUT =
   'go, tonight, at, from, place, get, grab, best, option, pick, choose, what about, how about, ^ and';
 const REFERS_BACK =
-  'it, its, that, this, they, them, those, what can|should i do, what help, any tips|advice, how long|much|many|often, ones, instead, something, ^ why';
+  'it, its, that, this, they, them, those, what can|should i do, what help, any tips|advice, how long|much|many|often, ones, instead, something, try first, ^ why';
 const MAX_BACK_REFERENCE_WORD_COUNT = 12;
 
 function isFallback(topic: CoachTopic): boolean {
