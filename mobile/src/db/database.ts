@@ -24,21 +24,38 @@ function createDrizzle(executeSql: SqlConnection['executeSql']): Database {
   );
 }
 
-/** Runs statements and transactions one at a time, so that no read sees an uncommitted write. */
+/**
+ * Runs each write and transaction alone and in order, so that no read sees an uncommitted write.
+ * The reads between two writes run concurrently.
+ */
 export function serializeConnection(connection: SqlConnection): SerializedDatabase {
   const transactionDb = createDrizzle(connection.executeSql);
-  let queueTail: Promise<unknown> = Promise.resolve();
+  let lastWrite: Promise<unknown> = Promise.resolve();
+  const pendingReads = new Set<Promise<unknown>>();
 
-  function enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(task, task);
-    queueTail = result;
+  function enqueueWrite<Result>(write: () => Promise<Result>): Promise<Result> {
+    const result = Promise.allSettled([lastWrite, ...pendingReads]).then(write);
+    lastWrite = result;
+    return result;
+  }
+
+  function enqueueRead<Result>(read: () => Promise<Result>): Promise<Result> {
+    const result: Promise<Result> = lastWrite
+      .then(read, read)
+      .finally(() => pendingReads.delete(result));
+    pendingReads.add(result);
     return result;
   }
 
   return {
-    db: createDrizzle((sql, params) => enqueue(() => connection.executeSql(sql, params))),
+    db: createDrizzle((sql, params) => {
+      const enqueue = sql.startsWith('select ') ? enqueueRead : enqueueWrite;
+      return enqueue(() => connection.executeSql(sql, params));
+    }),
     runTransaction: (run) =>
-      enqueue(() => transactionDb.transaction(() => run(transactionDb), { behavior: 'immediate' })),
-    close: () => enqueue(connection.close),
+      enqueueWrite(() =>
+        transactionDb.transaction(() => run(transactionDb), { behavior: 'immediate' }),
+      ),
+    close: () => enqueueWrite(connection.close),
   };
 }

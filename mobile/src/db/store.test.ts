@@ -61,6 +61,21 @@ test('concurrent writes are all stored', async () => {
   expect(await store.db.select().from(waterLogs)).toHaveLength(20);
 });
 
+test('a read does not see the rows of a transaction that later fails', async () => {
+  const store = await openStore(await openConnection(), dependencies);
+  let read;
+
+  const write = store.runTransaction(async (transaction) => {
+    await transaction.insert(waterLogs).values(buildWaterLog());
+    read = store.db.select().from(waterLogs).execute();
+    await transaction.select().from(outbox);
+    throw new Error('Stopped');
+  });
+
+  await expect(write).rejects.toThrow('Stopped');
+  expect(await read).toEqual([]);
+});
+
 test('an interrupted migration runs again at the next start', async () => {
   const connection = await openConnection();
   await expect(

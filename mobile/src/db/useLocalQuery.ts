@@ -36,11 +36,9 @@ export function useLocalQuery<Data>({ key, topics, read }: LocalQuery<Data>): Da
 /** Refreshes the local queries that a change to `store` affects. Returns the unsubscribe function. */
 export function refreshQueriesOnChange(store: Store, queryClient: QueryClient): () => void {
   return store.subscribe(({ topics }) => {
-    const queries = queryClient
-      .getQueryCache()
-      .findAll({
-        predicate: (query) => query.meta?.topics?.some((topic) => topics.has(topic)) ?? false,
-      });
+    const queries = queryClient.getQueryCache().findAll({
+      predicate: (query) => query.meta?.topics?.some((topic) => topics.has(topic)) ?? false,
+    });
     for (const query of queries) {
       const filters = { queryKey: query.queryKey, exact: true };
       // Invalidation alone does not restart a first read in progress, which may predate the change.
