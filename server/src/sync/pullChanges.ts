@@ -1,67 +1,63 @@
-import { getRecordKey, groupByRecordType, type RecordType } from '@evenweek/domain';
-import { and, eq, getTableColumns, gt, inArray } from 'drizzle-orm';
+import { RECORD_TYPES, type RecordType } from '@evenweek/domain';
+import { and, eq, getTableColumns, gt, sql, type SQL } from 'drizzle-orm';
 
 import type { PullResponse } from './schemas';
 import type { Database } from '../db/connection';
+import { definePreparedStatement } from '../db/preparedStatement';
 import { RECORD_TABLES, type RecordTable } from '../db/recordTables';
 import { recordRevisions } from '../db/tables/sync';
 
 const PAGE_SIZE = 1000;
 
-type Row = Record<string, unknown>;
-
-async function readRows(
-  database: Database,
-  userId: string,
-  keys: readonly { type: RecordType; id: string }[],
-): Promise<Map<string, Row>> {
-  const rowsByKey = new Map<string, Row>();
-  for (const [type, typeKeys] of groupByRecordType(keys)) {
-    const table: RecordTable = RECORD_TABLES[type];
-    const { userId: _userIdColumn, ...recordColumns } = getTableColumns(table);
-    const rows = await database
-      .select(recordColumns)
-      .from(table)
-      .where(
-        and(
-          eq(table.userId, userId),
-          inArray(
-            table.id,
-            typeKeys.map((key) => key.id),
-          ),
-        ),
-      );
-    for (const row of rows) rowsByKey.set(getRecordKey({ type, id: String(row.id) }), row);
-  }
-  return rowsByKey;
+/** Selects, as a JSON object, the record of `type` that the enclosing query's revision refers to. */
+function selectRecord(type: RecordType): SQL {
+  const table: RecordTable = RECORD_TABLES[type];
+  const { userId: _userIdColumn, ...recordColumns } = getTableColumns(table);
+  const fields = Object.entries(recordColumns).map(([name, column]) =>
+    sql`${name}, ${column}`.inlineParams(),
+  );
+  return sql`select json_build_object(${sql.join(fields, sql`, `)}) from ${table}
+    where ${table.userId} = ${recordRevisions.userId} and ${table.id} = ${recordRevisions.id}`;
 }
 
-/** Returns one page of the changes after `cursor`. One snapshot keeps each revision with its content. */
-export function pullChanges(
+// One statement reads from one snapshot, which keeps each revision with its content.
+const getPageStatement = definePreparedStatement((database) => {
+  const cases = RECORD_TYPES.map((type) =>
+    sql`when ${type} then (${selectRecord(type)})`.inlineParams(),
+  );
+  return database
+    .select({
+      type: recordRevisions.type,
+      id: recordRevisions.id,
+      revision: recordRevisions.revision,
+      sequence: recordRevisions.sequence,
+      data: sql<Record<
+        string,
+        unknown
+      > | null>`case ${recordRevisions.type} ${sql.join(cases, sql` `)} end`,
+    })
+    .from(recordRevisions)
+    .where(
+      and(
+        eq(recordRevisions.userId, sql.placeholder('userId')),
+        gt(recordRevisions.sequence, sql.placeholder('cursor')),
+      ),
+    )
+    .orderBy(recordRevisions.sequence)
+    .limit(PAGE_SIZE)
+    .prepare('pull_page');
+});
+
+/** Returns one page of the changes after `cursor`. */
+export async function pullChanges(
   database: Database,
   userId: string,
   cursor: number,
 ): Promise<PullResponse> {
-  return database.transaction(
-    async (transaction) => {
-      const revisions = await transaction
-        .select()
-        .from(recordRevisions)
-        .where(and(eq(recordRevisions.userId, userId), gt(recordRevisions.sequence, cursor)))
-        .orderBy(recordRevisions.sequence)
-        .limit(PAGE_SIZE);
-      const rowsByKey = await readRows(transaction, userId, revisions);
-      return {
-        changes: revisions.map(({ type, id, revision }) => ({
-          type,
-          id,
-          revision,
-          data: rowsByKey.get(getRecordKey({ type, id })) ?? null,
-        })),
-        cursor: revisions.at(-1)?.sequence ?? cursor,
-        hasMore: revisions.length === PAGE_SIZE,
-      };
-    },
-    { isolationLevel: 'repeatable read', accessMode: 'read only' },
-  );
+  const rows = await getPageStatement(database).execute({ userId, cursor });
+  return {
+    changes: rows.map(({ type, id, revision, data }) => ({ type, id, revision, data })),
+    cursor: rows.at(-1)?.sequence ?? cursor,
+    hasMore: rows.length === PAGE_SIZE,
+  };
 }

@@ -3,32 +3,70 @@ import { randomUUID } from 'node:crypto';
 import {
   createRevision,
   getRecordKey,
-  groupByRecordType,
   selectNewerChanges,
   type RecordChange,
   type RecordWrite,
 } from '@evenweek/domain';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
+import { tryCommitChanges } from './commitStatement';
 import { createAccountDeletedError } from '../auth/members';
 import type { Database } from '../db/connection';
-import { RECORD_TABLES, type RecordTable } from '../db/recordTables';
+import { definePreparedStatement } from '../db/preparedStatement';
 import { users } from '../db/tables/accounts';
 import { recordRevisions } from '../db/tables/sync';
 import type { CoreDependencies } from '../dependencies';
 
-/**
- * Locks the user's row until `transaction` ends, and returns the last sequence number. The lock
- * makes sequence order equal commit order, so a pull cannot skip a row that commits late.
- */
-export async function lockUser(transaction: Database, userId: string): Promise<number> {
+interface SyncState {
+  lastSequence: number;
+  /** By record key. */
+  storedRevisions: Map<string, string>;
+}
+
+/** Locks the user's row until `transaction` ends, which makes every other writer of the user's records wait. */
+export async function lockUser(transaction: Database, userId: string): Promise<void> {
   const [user] = await transaction
-    .select({ syncSequence: users.syncSequence })
+    .select({ id: users.id })
     .from(users)
     .where(eq(users.id, userId))
     .for('no key update');
   if (!user) throw createAccountDeletedError();
-  return user.syncSequence;
+}
+
+const getSyncStateStatement = definePreparedStatement((database) =>
+  database
+    .select({
+      lastSequence: users.syncSequence,
+      record: {
+        type: recordRevisions.type,
+        id: recordRevisions.id,
+        revision: recordRevisions.revision,
+      },
+    })
+    .from(users)
+    .leftJoin(
+      recordRevisions,
+      and(
+        eq(recordRevisions.userId, users.id),
+        sql`${recordRevisions.id} = any(${sql.placeholder('ids')})`,
+      ),
+    )
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare('read_sync_state'),
+);
+
+async function readSyncState(
+  database: Database,
+  userId: string,
+  ids: readonly string[],
+): Promise<SyncState> {
+  const rows = await getSyncStateStatement(database).execute({ userId, ids });
+  if (!rows[0]) throw createAccountDeletedError();
+  const records = rows.flatMap(({ record }) => record ?? []);
+  return {
+    lastSequence: rows[0].lastSequence,
+    storedRevisions: new Map(records.map((record) => [getRecordKey(record), record.revision])),
+  };
 }
 
 /** Returns the stored revision, by record key, of every record and tombstone that has one of `ids`. */
@@ -37,37 +75,10 @@ export async function readRevisions(
   userId: string,
   ids: readonly string[],
 ): Promise<Map<string, string>> {
-  const rows = await database
-    .select({
-      type: recordRevisions.type,
-      id: recordRevisions.id,
-      revision: recordRevisions.revision,
-    })
-    .from(recordRevisions)
-    .where(and(eq(recordRevisions.userId, userId), inArray(recordRevisions.id, [...ids])));
-  return new Map(rows.map((row) => [getRecordKey(row), row.revision]));
+  return (await readSyncState(database, userId, ids)).storedRevisions;
 }
 
-async function replaceRows(
-  transaction: Database,
-  userId: string,
-  changes: readonly RecordChange[],
-  storedRevisions: ReadonlyMap<string, string>,
-): Promise<void> {
-  for (const [type, typeChanges] of groupByRecordType(changes)) {
-    const table: RecordTable = RECORD_TABLES[type];
-    const storedIds = typeChanges
-      .filter((change) => storedRevisions.has(getRecordKey(change)))
-      .map((change) => change.id);
-    if (storedIds.length > 0)
-      await transaction
-        .delete(table)
-        .where(and(eq(table.userId, userId), inArray(table.id, storedIds)));
-    const rows = typeChanges.flatMap(({ data }) => (data ? [{ ...data, userId }] : []));
-    if (rows.length > 0) await transaction.insert(table).values(rows);
-  }
-}
-
+/** Uses optimistic concurrency: if another write commits between the read and the commit, both run again. */
 async function commitChanges(
   database: Database,
   userId: string,
@@ -75,32 +86,12 @@ async function commitChanges(
   createChanges: (storedRevisions: ReadonlyMap<string, string>) => readonly RecordChange[],
 ): Promise<void> {
   if (ids.length === 0) return;
-  await database.transaction(async (transaction) => {
-    const lastSequence = await lockUser(transaction, userId);
-    const storedRevisions = await readRevisions(transaction, userId, ids);
+  for (;;) {
+    const { lastSequence, storedRevisions } = await readSyncState(database, userId, ids);
     const changes = selectNewerChanges(createChanges(storedRevisions), storedRevisions);
     if (changes.length === 0) return;
-    await replaceRows(transaction, userId, changes, storedRevisions);
-    await transaction
-      .insert(recordRevisions)
-      .values(
-        changes.map(({ type, id, revision }, index) => ({
-          userId,
-          type,
-          id,
-          revision,
-          sequence: lastSequence + index + 1,
-        })),
-      )
-      .onConflictDoUpdate({
-        target: [recordRevisions.userId, recordRevisions.id, recordRevisions.type],
-        set: { revision: sql`excluded.revision`, sequence: sql`excluded.sequence` },
-      });
-    await transaction
-      .update(users)
-      .set({ syncSequence: lastSequence + changes.length })
-      .where(eq(users.id, userId));
-  });
+    if (await tryCommitChanges(database, userId, lastSequence, changes)) return;
+  }
 }
 
 /** Stores each of a device's `changes` whose revision is newer than the stored one. */

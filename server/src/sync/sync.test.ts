@@ -90,6 +90,32 @@ describe('push and pull', () => {
     );
   });
 
+  test('concurrent pushes by one member are all delivered', async () => {
+    const member = await createMember();
+    const changes = Array.from({ length: 20 }, () =>
+      createChange(createSave('waterLog', buildWaterLog())),
+    );
+
+    await Promise.all(changes.map((change) => push(member, change)));
+
+    expect(await pull(member)).toMatchObject({
+      changes: expect.arrayContaining(changes),
+      cursor: changes.length,
+    });
+  });
+
+  test('the newest of concurrent writes to one record is kept', async () => {
+    const member = await createMember();
+    const log = buildWaterLog();
+    const changes = [500, 400, 300, 200, 100].map((ml) =>
+      createChange(createSave('waterLog', { ...log, ml }), ml),
+    );
+
+    await Promise.all(changes.map((change) => push(member, change)));
+
+    expect((await pull(member)).changes).toEqual([changes[0]]);
+  });
+
   test('a pull is paged', async () => {
     const member = await createMember();
     for (const count of [500, 500, 1])
