@@ -1,5 +1,6 @@
 import { isCommonWord } from './dictionary';
 import { listBaseForms, listInflections, listIrregularForms } from './wordForms';
+import { isWithinEdits } from '../../text/isWithinEdits';
 
 export interface Vocabulary {
   /** The words that the patterns name. */
@@ -40,32 +41,6 @@ export function createVocabulary(patternLists: readonly string[]): Vocabulary {
 
 export function isKnownWord(word: string, vocabulary: Vocabulary): boolean {
   return isCommonWord(word) || listBaseForms(word).some((form) => vocabulary.words.has(form));
-}
-
-/** Returns whether at most `editCount` insertions, deletions, substitutions or swaps turn `first` into `second`. */
-function isWithinEdits(
-  first: string,
-  second: string,
-  editCount: number,
-  firstStart = 0,
-  secondStart = 0,
-): boolean {
-  if (editCount < Math.abs(first.length - firstStart - (second.length - secondStart))) return false;
-  let firstIndex = firstStart;
-  let secondIndex = secondStart;
-  while (firstIndex < first.length && first[firstIndex] === second[secondIndex]) {
-    firstIndex += 1;
-    secondIndex += 1;
-  }
-  if (firstIndex >= first.length || secondIndex >= second.length) return true;
-  const isSwap =
-    first[firstIndex] === second[secondIndex + 1] && first[firstIndex + 1] === second[secondIndex];
-  return (
-    isWithinEdits(first, second, editCount - 1, firstIndex + 1, secondIndex + 1) ||
-    isWithinEdits(first, second, editCount - 1, firstIndex + 1, secondIndex) ||
-    isWithinEdits(first, second, editCount - 1, firstIndex, secondIndex + 1) ||
-    (isSwap && isWithinEdits(first, second, editCount - 1, firstIndex + 2, secondIndex + 2))
-  );
 }
 
 function findSpellings(word: string, vocabulary: Vocabulary, editCount: number): string[] {

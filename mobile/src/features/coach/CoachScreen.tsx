@@ -5,6 +5,7 @@ import {
   listQuickPrompts,
   triageMessage,
   type ChatMessage,
+  type MemberSnapshot,
 } from '@evenweek/domain';
 import { router, useFocusEffect } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
@@ -85,17 +86,18 @@ function Header(): ReactNode {
 /** The last reply's own follow-ups, then questions that suit the day. There are none under an urgent reply. */
 function Suggestions({
   messages,
+  snapshot,
   onAsk,
 }: {
   messages: readonly ChatMessage[];
+  snapshot: MemberSnapshot;
   onAsk: (question: string) => void;
 }): ReactNode {
-  const snapshot = useMemberSnapshot();
   const nowMs = useNowMs();
   const localTime = getLocalTime(nowMs, useTimeZone());
   const previousTurn = findPreviousTurn(messages, nowMs);
   const freshReply = previousTurn ? messages.at(-1) : undefined;
-  if (!snapshot || freshReply?.replyType === 'urgent') return null;
+  if (freshReply?.replyType === 'urgent') return null;
   const followUps =
     freshReply?.actions?.flatMap((action) => (action.type === 'ask' ? action.question : [])) ?? [];
   const prompts = listQuickPrompts(snapshot, localTime).filter(
@@ -118,17 +120,19 @@ function Suggestions({
 
 interface ConversationViewProps {
   storedMessages: readonly ChatMessage[];
+  snapshot: MemberSnapshot;
   initialDraft: Draft;
   onShowEarlier?: () => void;
 }
 
 function ConversationView({
   storedMessages,
+  snapshot,
   initialDraft,
   onShowEarlier,
 }: ConversationViewProps): ReactNode {
   const { messages, draftText, setDraftText, isWaiting, failure, sendMessage, retry } =
-    useConversation(storedMessages, initialDraft);
+    useConversation(storedMessages, snapshot, initialDraft);
   const remainingCount = useRemainingMessageCount();
   return (
     <>
@@ -139,7 +143,7 @@ function ConversationView({
         notice={failure && <SendFailureNotice failure={failure} onRetry={retry} />}
       />
       <Column gap="sm" style={styles.footer}>
-        {!failure && <Suggestions messages={messages} onAsk={sendMessage} />}
+        {!failure && <Suggestions messages={messages} snapshot={snapshot} onAsk={sendMessage} />}
         <Column gap="sm" style={styles.inset}>
           {remainingCount !== undefined && !failure && (
             <Text variant="caption" color="textMuted" isCentered>
@@ -162,6 +166,7 @@ export function CoachScreen(): ReactNode {
   const { locale } = useServices();
   const [messageCount, setMessageCount] = useState(PAGE_MESSAGE_COUNT);
   const messages = useMessages(messageCount);
+  const snapshot = useMemberSnapshot();
   const draft = useLocalValue(COACH_DRAFT);
 
   useFocusEffect(
@@ -171,16 +176,17 @@ export function CoachScreen(): ReactNode {
   );
   useEffect(() => {
     // The first call compiles the triage rules. Made after the first frame, it spares the first question that wait.
-    const timer = setTimeout(() => triageMessage('hello'));
+    const timer = setTimeout(() => triageMessage('when is my next shot?'));
     return () => clearTimeout(timer);
   }, []);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <Screen isTab isScrollable={false} header={<Header />}>
-        {messages && draft ? (
+        {messages && snapshot && draft ? (
           <ConversationView
             storedMessages={messages}
+            snapshot={snapshot}
             initialDraft={draft}
             onShowEarlier={
               messages.length >= messageCount

@@ -13,11 +13,10 @@ import {
   triageMessage,
   type ChatMessage,
   type CoachReply,
+  type MemberSnapshot,
 } from '@evenweek/domain';
 
-import type { Database } from '@/db/database';
 import type { Store } from '@/db/store';
-import { readProfile } from '@/features/profile/queries';
 import type { Moment } from '@/services/clock';
 
 import { hasMessage, readMemberSnapshot, readMessages } from './queries';
@@ -30,41 +29,35 @@ export interface Question {
 
 const MESSAGES_PER_TURN = 2;
 
-async function createLocalReply(
-  db: Database,
+function createLocalReply(
   text: string,
-  lastTurn: readonly ChatMessage[],
-  moment: Moment,
-): Promise<CoachReply | null> {
-  const triage = triageMessage(text, findPreviousTurn(lastTurn, moment.nowMs));
-  if (triage) return createSafetyReply(triage, await readProfile(db));
+  messages: readonly ChatMessage[],
+  snapshot: MemberSnapshot,
+  nowMs: number,
+): CoachReply | null {
+  const triage = triageMessage(text, findPreviousTurn(messages, nowMs));
+  if (triage) return createSafetyReply(triage, snapshot.profile);
   const intents = findInstantIntents(text);
-  return intents.length > 0
-    ? createInstantReply(intents, await readMemberSnapshot(db, moment))
-    : null;
+  return intents.length > 0 ? createInstantReply(intents, snapshot) : null;
 }
 
-/** Stores `question` with its safety reply or instant answer. Returns the reply, or null if the server must answer. */
-export async function answerLocally(
-  store: Store,
+/** Returns `question` with its safety reply or instant answer, or null if the server must answer. It reads no database. */
+export function createLocalTurn(
   { id, text }: Question,
-  moment: Moment,
-): Promise<CoachReply | null> {
-  const lastTurn = await readMessages(store.db, MESSAGES_PER_TURN);
-  const reply = await createLocalReply(store.db, text, lastTurn, moment);
+  messages: readonly ChatMessage[],
+  snapshot: MemberSnapshot,
+  nowMs: number,
+): [question: ChatMessage, reply: ChatMessage] | null {
+  const reply = createLocalReply(text, messages, snapshot, nowMs);
   if (!reply) return null;
-  const createdAtMs = getNextMessageTimeMs(lastTurn, moment.nowMs);
-  await store.writeRecords([
-    createSave('chatMessage', createMemberMessage({ id, channel: 'text', createdAtMs }, text)),
-    createSave(
-      'chatMessage',
-      createCoachMessage(
-        { id: getReplyId(id), channel: 'text', createdAtMs: createdAtMs + 1 },
-        reply,
-      ),
+  const createdAtMs = getNextMessageTimeMs(messages, nowMs);
+  return [
+    createMemberMessage({ id, channel: 'text', createdAtMs }, text),
+    createCoachMessage(
+      { id: getReplyId(id), channel: 'text', createdAtMs: createdAtMs + 1 },
+      reply,
     ),
-  ]);
-  return reply;
+  ];
 }
 
 /** Adds the protein nudge to the thread if it is due and today has had none. It waits while an urgent reply is fresh. */

@@ -1,4 +1,10 @@
-import { createMemberMessage, getNextMessageTimeMs, type ChatMessage } from '@evenweek/domain';
+import {
+  createMemberMessage,
+  createSave,
+  getNextMessageTimeMs,
+  type ChatMessage,
+  type MemberSnapshot,
+} from '@evenweek/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
@@ -9,12 +15,10 @@ import { ApiError, hasErrorCode, useApi } from '@/api/client';
 import { upsertLocalValue, type LocalValue } from '@/db/localValues';
 import { useStore } from '@/db/store';
 import { showUnexpectedError } from '@/design';
-import { getCurrentMoment } from '@/services/clock';
-import { useServices } from '@/services/services';
 import { useIsOnline } from '@/services/useIsOnline';
 import { useSync } from '@/sync/syncEngine';
 
-import { answerLocally, type Question } from './localReplies';
+import { createLocalTurn, type Question } from './localReplies';
 import { QUOTA_QUERY_KEY } from './useQuota';
 
 export interface Draft {
@@ -31,7 +35,7 @@ export const COACH_DRAFT: LocalValue<Draft> = {
 export type SendFailure = 'connection' | 'quota' | 'server';
 
 export interface Conversation {
-  /** The stored thread, then whatever the next pull will add to it. */
+  /** The stored thread, then whatever a write or the next pull will add to it. */
   messages: readonly ChatMessage[];
   draftText: string;
   setDraftText: (text: string) => void;
@@ -51,13 +55,13 @@ function classifyFailure(error: ApiError): SendFailure {
 
 export function useConversation(
   storedMessages: readonly ChatMessage[],
+  snapshot: MemberSnapshot,
   initialDraft: Draft,
 ): Conversation {
   const store = useStore();
   const api = useApi();
   const sync = useSync();
   const queryClient = useQueryClient();
-  const { locale } = useServices();
   const isOnline = useIsOnline();
   const [draft, setDraft] = useState<Draft>({
     ...initialDraft,
@@ -103,20 +107,27 @@ export function useConversation(
     sync.requestSync();
   }
 
+  /** The turn is shown before it is stored, so that the answer does not wait for SQLite. */
+  async function showLocalTurn(turn: readonly [ChatMessage, ChatMessage]): Promise<void> {
+    setUnsyncedMessages((messages) => [...messages, ...turn]);
+    AccessibilityInfo.announceForAccessibility(turn[1].text);
+    await store.writeRecords(turn.map((message) => createSave('chatMessage', message)));
+  }
+
   async function deliverQuestion(question: Question): Promise<void> {
-    const moment = getCurrentMoment(locale);
-    const localReply = await answerLocally(store, question, moment);
+    const nowMs = Date.now();
+    const localTurn = createLocalTurn(question, storedMessages, snapshot, nowMs);
     // A safety reply or instant answer never waits, but the server is asked one thing at a time.
-    if (!localReply && isWaiting) return;
+    if (!localTurn && isWaiting) return;
     setDraft((current) => ({
       ...current,
       text: current.text.trim() === question.text ? '' : current.text,
     }));
     setFailure(null);
-    if (localReply) return AccessibilityInfo.announceForAccessibility(localReply.text);
+    if (localTurn) return showLocalTurn(localTurn);
     if (!isOnline) return restoreDraft(question, 'connection');
     setIsWaiting(true);
-    await requestReply(question, moment.nowMs).catch((error: unknown) => {
+    await requestReply(question, nowMs).catch((error: unknown) => {
       restoreDraft(question, error instanceof ApiError ? classifyFailure(error) : 'server');
       if (!(error instanceof ApiError)) showUnexpectedError(error);
     });
