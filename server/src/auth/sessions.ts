@@ -1,10 +1,11 @@
 import { randomBytes } from 'node:crypto';
 
 import { DAY_MS } from '@evenweek/domain';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
+import { definePreparedStatement } from '../db/preparedStatement';
 import { sessions, users } from '../db/tables/accounts';
 import type { CoreDependencies } from '../dependencies';
 import { createAccountDeletedError, MEMBER_COLUMNS, memberSchema, type Member } from './members';
@@ -35,17 +36,22 @@ export async function deleteSession({ database }: CoreDependencies, token: strin
   await database.delete(sessions).where(eq(sessions.tokenHash, hashSecret(token)));
 }
 
+const getSessionStatement = definePreparedStatement((database) =>
+  database
+    .select({ expiresAtMs: sessions.expiresAtMs, member: MEMBER_COLUMNS })
+    .from(sessions)
+    .leftJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('read_session'),
+);
+
 /** Returns the member of `token`, or throws 401 with the code `unauthenticated` or `account_deleted`. */
 export async function authenticateToken(
   { database, getNowMs }: CoreDependencies,
   token: string,
 ): Promise<Member> {
-  const matchesToken = eq(sessions.tokenHash, hashSecret(token));
-  const [session] = await database
-    .select({ expiresAtMs: sessions.expiresAtMs, member: MEMBER_COLUMNS })
-    .from(sessions)
-    .leftJoin(users, eq(users.id, sessions.userId))
-    .where(matchesToken);
+  const tokenHash = hashSecret(token);
+  const [session] = await getSessionStatement(database).execute({ tokenHash });
   const nowMs = getNowMs();
   if (session && !session.member) throw createAccountDeletedError();
   if (!session?.member || session.expiresAtMs <= nowMs)
@@ -55,7 +61,7 @@ export async function authenticateToken(
     await database
       .update(sessions)
       .set({ expiresAtMs: nowMs + SESSION_LIFETIME_MS })
-      .where(matchesToken);
+      .where(eq(sessions.tokenHash, tokenHash));
   }
   return session.member;
 }

@@ -122,6 +122,7 @@ export function IconButton({
 const styles = StyleSheet.create({
   button: {
     minHeight: SIZE.button,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
