@@ -8,7 +8,12 @@ export function ThemedStack({ children }: { children: ReactNode }): ReactNode {
   const { colors } = useTheme();
   return (
     <Stack
-      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+      screenOptions={{
+        headerShown: false,
+        contentStyle: { backgroundColor: colors.background },
+        // iOS 26 swipes back from anywhere by default, which conflicts with rulers and charts.
+        fullScreenGestureEnabled: false,
+      }}
     >
       {children}
     </Stack>
