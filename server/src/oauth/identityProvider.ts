@@ -8,8 +8,6 @@ export interface ProviderIdentity {
   subject: string;
   nonce: string;
   email: string | null;
-  /** The provider confirmed, at some time, that this person receives mail at `email`. */
-  isEmailVerified: boolean;
   /** The provider hosts the mailbox, so this person still owns `email`. */
   isEmailAuthoritative: boolean;
 }
@@ -38,7 +36,6 @@ export function readIdentity(
     subject: sub,
     nonce,
     email: email ?? null,
-    isEmailVerified,
     isEmailAuthoritative: email !== undefined && isEmailVerified && isHostedByProvider(email),
   };
 }

@@ -16,6 +16,7 @@ import { createTestServer } from '../../test/testServer';
 import { findOrCreateMember } from '../auth/members';
 
 const EMAIL_CODE = '123456';
+const HOSTED_DOMAINS = { apple: 'icloud.com', google: 'gmail.com' };
 
 async function setUp() {
   const providers = await startLoopbackIdentityProviders();
@@ -35,7 +36,7 @@ async function setUp() {
     const { nonce } = (await post('/auth/nonce')).json();
     const sub = claims.sub ?? randomUUID();
     const providerClaims = provider === 'apple' ? APPLE_CLAIMS : GOOGLE_CLAIMS;
-    const email = `${randomUUID()}@example.com`;
+    const email = `${randomUUID()}@${HOSTED_DOMAINS[provider]}`;
     return {
       provider,
       idToken: await signIdToken(
@@ -53,7 +54,7 @@ async function setUp() {
 describe.each(['apple', 'google'] as const)('signing in with %s', (provider) => {
   test('a valid token gives a working session', async () => {
     const { app, createCredential, signIn } = await setUp();
-    const email = `${randomUUID()}@example.com`;
+    const email = `${randomUUID()}@${HOSTED_DOMAINS[provider]}`;
 
     const { token } = (
       await signIn(await createCredential(provider, { email: email.toUpperCase() }))
@@ -102,10 +103,7 @@ describe.each(['apple', 'google'] as const)('signing in with %s', (provider) => 
 
   test('a token works once, also when it is sent twice at the same time', async () => {
     const { createCredential, signIn } = await setUp();
-    const credential = await createCredential(provider, {
-      email: `${randomUUID()}@icloud.com`,
-      hd: 'icloud.com',
-    });
+    const credential = await createCredential(provider);
 
     const responses = await Promise.all([signIn(credential), signIn(credential)]);
 
@@ -162,6 +160,18 @@ describe('linking by email address', () => {
     async (provider) => {
       const { createMember, createCredential, signIn } = await setUp();
       const { email } = await createMember();
+
+      const response = await signIn(await createCredential(provider, { email }));
+
+      expect([response.statusCode, response.json().code]).toEqual([409, 'email_code_required']);
+    },
+  );
+
+  test.each(['apple', 'google'] as const)(
+    '%s needs an email code to start an account at an address that it does not host',
+    async (provider) => {
+      const { createCredential, signIn } = await setUp();
+      const email = `${randomUUID()}@example.com`;
 
       const response = await signIn(await createCredential(provider, { email }));
 

@@ -48,18 +48,17 @@ async function findLinkedEmail(
 }
 
 /**
- * Returns the address of the account that a new identity may use. A verified address can start an
- * account; joining an existing one takes an authoritative provider or our own email code.
+ * Returns the address of the account that a new identity may use. A provider that does not host the
+ * mailbox may have verified it for a previous owner, who would keep access to whatever the current owner
+ * logs. So our own email code is required for a new account too.
  */
 async function proveEmailOwnership(
   dependencies: CoreDependencies,
-  { email, isEmailVerified, isEmailAuthoritative }: ProviderIdentity,
+  { email, isEmailAuthoritative }: ProviderIdentity,
   emailCode: string | undefined,
 ): Promise<string> {
   if (email === null) throw new ApiError(422, 'email_missing', 'idToken has no email claim');
   if (isEmailAuthoritative) return email;
-  if (isEmailVerified && (await dependencies.database.$count(users, eq(users.email, email))) === 0)
-    return email;
   if (emailCode === undefined)
     throw new ApiError(
       409,
