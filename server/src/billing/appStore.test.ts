@@ -9,10 +9,11 @@ import { startLoopbackAppStore } from '../../test/providers/loopbackAppStore';
 import { fetchPremiumExpiry, submitPurchase } from '../../test/providers/purchaseRequests';
 import { createTestServer } from '../../test/testServer';
 import { users } from '../db/tables/accounts';
+import type { Environment } from '../environment';
 
-async function setUp() {
+async function setUp(settings: Environment = {}) {
   const store = await startLoopbackAppStore();
-  const server = await createTestServer({}, store.environment);
+  const server = await createTestServer({}, { ...store.environment, ...settings });
   const member = await server.createMember();
   const subscription = store.addSubscription({ appAccountToken: member.id });
   const transaction = await store.signTransaction(subscription);
@@ -50,6 +51,30 @@ describe('a signed transaction', () => {
     const subscription = store.addSubscription({ environment: 'Sandbox' });
 
     await submitPurchase(member, 'apple', await store.signTransaction(subscription));
+
+    expect(await fetchPremiumExpiry(member)).toBe(subscription.expiresDate);
+  });
+
+  test('from the sandbox is refused when only Production is configured', async () => {
+    const { store, member } = await setUp({ APP_STORE_ENVIRONMENTS: 'Production' });
+    const transaction = await store.signTransaction(
+      store.addSubscription({ environment: 'Sandbox' }),
+    );
+
+    expect((await submitPurchase(member, 'apple', transaction)).statusCode).toBe(422);
+  });
+
+  test('from the sandbox does not replace a paid purchase with the same id', async () => {
+    const { store, member, createMember, subscription, transaction } = await setUp();
+    await submitPurchase(member, 'apple', transaction);
+    const tester = await createMember();
+    const sandboxSubscription = store.addSubscription({
+      environment: 'Sandbox',
+      originalTransactionId: subscription.originalTransactionId,
+      appAccountToken: tester.id,
+    });
+
+    await submitPurchase(tester, 'apple', await store.signTransaction(sandboxSubscription));
 
     expect(await fetchPremiumExpiry(member)).toBe(subscription.expiresDate);
   });

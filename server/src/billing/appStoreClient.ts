@@ -46,12 +46,14 @@ const statusResponseSchema = z.object({
 });
 
 interface StoreEnvironment {
+  name: string;
   verifier: SignedDataVerifier;
   apiUrl: string;
 }
 
 function createStoreEnvironments(settings: AppStoreSettings): StoreEnvironment[] {
   return settings.APP_STORE_ENVIRONMENTS.map((name) => ({
+    name,
     verifier: new SignedDataVerifier(
       settings.APP_STORE_ROOT_CERTIFICATES,
       settings.APP_STORE_ONLINE_CHECKS,
@@ -107,7 +109,7 @@ export function createAppStoreClient(settings: AppStoreSettings): StoreClient {
   }
 
   async function fetchSubscription(
-    { verifier, apiUrl }: StoreEnvironment,
+    { name, verifier, apiUrl }: StoreEnvironment,
     signedTransaction: string,
   ): Promise<StoreSubscription> {
     const { originalTransactionId } = await verifier.verifyAndDecodeTransaction(signedTransaction);
@@ -123,7 +125,8 @@ export function createAppStoreClient(settings: AppStoreSettings): StoreClient {
     const renewal = await verifier.verifyAndDecodeRenewalInfo(latest.signedRenewalInfo);
     const state = STATE_BY_STATUS[latest.status] ?? 'expired';
     return {
-      purchaseId: originalTransactionId,
+      // Each environment has its own ids, and a sandbox purchase must never replace a paid one.
+      purchaseId: `${name} ${originalTransactionId}`,
       accountId: transaction.appAccountToken?.toLowerCase() ?? null,
       productId: transaction.productId ?? '',
       state,

@@ -51,6 +51,13 @@ describe('a purchase token', () => {
     expect(subscription.acknowledgementCount).toBe(1);
   });
 
+  test('gives premium although its acknowledgement fails', async () => {
+    const { subscription, submit } = await setUp();
+    subscription.isAcknowledgementFailing = true;
+
+    expect((await submit()).json().premiumExpiresAtMs).toBe(subscription.expiresAtMs);
+  });
+
   test('is not acknowledged while its payment is pending', async () => {
     const { subscription, submit } = await setUp();
     subscription.state = 'PENDING';
@@ -104,6 +111,13 @@ describe('a notification', () => {
       subscription.expiresAtMs,
       1,
     ]);
+  });
+
+  test('gives 503 when its acknowledgement fails, so that it is redelivered', async () => {
+    const { app, subscription } = await setUp();
+    subscription.isAcknowledgementFailing = true;
+
+    expect((await app.inject(await createPushRequest(subscription))).statusCode).toBe(503);
   });
 
   test('leaves a purchase of no account unacknowledged', async () => {

@@ -1,4 +1,5 @@
 import { APP_STORES, isPremiumProduct, type AppStore } from '@evenweek/domain';
+import type { FastifyBaseLogger } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
@@ -14,7 +15,7 @@ import {
 } from './subscriptions';
 import { getBearerToken, requireMember } from '../auth/sessions';
 import type { ServerDependencies } from '../dependencies';
-import { ApiError, ERROR_RESPONSES } from '../http/errors';
+import { ApiError, ERROR_RESPONSES, redactError } from '../http/errors';
 import { limitByMember } from '../http/rateLimit';
 
 const MAX_PURCHASE_TOKEN_LENGTH = 16_384;
@@ -32,6 +33,7 @@ async function applyPurchase(
   store: AppStore,
   purchaseToken: string,
   claimantId: string,
+  log: FastifyBaseLogger,
 ): Promise<void> {
   const checkedAtMs = dependencies.getNowMs();
   const subscription = await requireStoreClient(dependencies, store).verifyPurchase(purchaseToken);
@@ -45,7 +47,12 @@ async function applyPurchase(
     checkedAtMs,
     claimantId,
   });
-  await subscription.acknowledge?.();
+  try {
+    await subscription.acknowledge?.();
+  } catch (error) {
+    // The purchase is stored. The store's notification and the app's next submission both retry.
+    log.warn(redactError(error), 'Acknowledging the purchase failed');
+  }
   if (ownerId !== claimantId)
     throw new ApiError(
       409,
@@ -116,6 +123,7 @@ const memberRoutes: FastifyPluginAsyncZod = async (app) => {
         request.body.store,
         request.body.purchaseToken,
         request.member.id,
+        request.log,
       );
       return getSubscriptionStatus(dependencies, request.member.id);
     },

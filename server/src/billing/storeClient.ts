@@ -4,7 +4,7 @@ import { ApiError } from '../http/errors';
 
 /** A subscription as its store describes it now. */
 export interface StoreSubscription {
-  /** Apple's original transaction id or Google's purchase token. */
+  /** Apple's environment and original transaction id, or Google's purchase token. */
   purchaseId: string;
   /** The account id that the app attached to the purchase; null for one made outside the app. */
   accountId: string | null;

@@ -32,6 +32,7 @@ export interface PlaySubscription {
   state: string;
   expiresAtMs: number;
   acknowledgementCount: number;
+  isAcknowledgementFailing?: boolean;
   accountId?: string;
   linkedPurchaseToken?: string;
 }
@@ -100,6 +101,7 @@ export async function startLoopbackPlayStore(): Promise<LoopbackPlayStore> {
       async (request, reply) => {
         const subscription = subscriptions.get(request.params.action.replace(/:acknowledge$/, ''));
         if (!subscription) return reply.code(404).send();
+        if (subscription.isAcknowledgementFailing) return reply.code(409).send();
         subscription.acknowledgementCount += 1;
         return reply.code(204).send();
       },

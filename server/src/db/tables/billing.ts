@@ -7,7 +7,7 @@ export const subscriptions = pgTable(
   'subscriptions',
   {
     store: text({ enum: APP_STORES }).notNull(),
-    /** The hash of Apple's original transaction id or of Google's purchase token. */
+    /** The hash of `StoreSubscription.purchaseId`. */
     purchaseIdHash: text().notNull(),
     userId: defineUserId(),
     productId: text().notNull(),
