@@ -1,11 +1,43 @@
-import { addDaysToDate, createSave, DEFAULT_PREFERENCES, getLocalDate } from '@evenweek/domain';
+import {
+  addDaysToDate,
+  createSave,
+  DEFAULT_PREFERENCES,
+  getLocalDate,
+  type Catalogue,
+  type RecordWrite,
+} from '@evenweek/domain';
+import type { Page } from '@playwright/test';
 
-import { buildProfile } from '@evenweek/domain/test';
+import { buildMealLog, buildProfile } from '@evenweek/domain/test';
 
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
 const CYCLE_PROFILE = createSave('profile', buildProfile({ cycleTracking: true }));
+const TODAY = getLocalDate(Date.now(), 'UTC');
+const LUNCH_PATH = `/plan/meal?date=${TODAY}&slot=lunch`;
+
+function createLunchPlan(mealId: string): RecordWrite {
+  return createSave('planDay', {
+    id: TODAY,
+    date: TODAY,
+    tag: 'standard',
+    settingsKey: 'earlier',
+    targetKcal: 0,
+    meals: [{ slot: 'lunch', mealId, servings: 1, isSwapped: true }],
+  });
+}
+
+/** Answers the app's catalogue request with a new version that has only `mealIds`. */
+async function serveCatalogue(page: Page, mealIds: readonly string[]): Promise<void> {
+  await page.route('**/catalogue.json', async (route) => {
+    const headers = { ...route.request().headers(), 'if-none-match': '""' };
+    const response = await route.fetch({ headers });
+    const catalogue = (await response.json()) as Catalogue;
+    const meals = catalogue.meals.filter(({ id }) => mealIds.includes(id));
+    await route.fulfill({ response, json: { ...catalogue, version: 'reduced', meals } });
+  });
+}
 
 test('plan, swap and meal detail', async ({ page, openApp }) => {
   await openApp({ path: '/plan', history: 'demo' });
@@ -71,6 +103,56 @@ test('a plan with too few recipes', async ({ page, openApp }) => {
   await captureScreen(page, 'plan-swap-few-options');
 });
 
+test('a meal with no alternative', async ({ page, openApp }) => {
+  await serveCatalogue(page, ['kung-pao-chicken']);
+  await openApp({ path: '/plan' });
+  await expect(page.getByText('Some meals are missing')).toBeVisible();
+  await page
+    .getByRole('button', { name: /^Swap / })
+    .first()
+    .click();
+  await captureScreen(page, 'plan-swap-empty');
+});
+
+test('an empty grocery list', async ({ page, openApp }) => {
+  await serveCatalogue(page, ['kung-pao-chicken']);
+  await openApp({
+    path: '/grocery',
+    records: [createSave('preferences', { ...DEFAULT_PREFERENCES, diet: 'vegan' })],
+  });
+  await expect(page.getByText('Nothing to buy')).toBeVisible();
+  await captureScreen(page, 'grocery-empty');
+});
+
+test('an eaten meal whose recipe was removed', async ({ page, openApp }) => {
+  const mealId = 'removed-recipe';
+  const records = [
+    createLunchPlan(mealId),
+    createSave(
+      'mealLog',
+      buildMealLog({ eatenAtMs: Date.now(), title: 'Chicken pot pie', source: 'plan', mealId }),
+    ),
+  ];
+  await openApp({ path: LUNCH_PATH, records });
+  await expect(page.getByText(/no longer in the collection/)).toBeVisible();
+  await captureScreen(page, 'plan-meal-removed');
+});
+
+test('US measures and uncertain allergies', async ({ page, openApp }) => {
+  const records = [
+    createLunchPlan('cottage-pie-with-sweet-potato'),
+    createSave('profile', buildProfile({ volumeUnit: 'floz' })),
+    createSave('preferences', { ...DEFAULT_PREFERENCES, allergies: ['penuts', 'latex'] }),
+  ];
+  await openApp({ path: LUNCH_PATH, records });
+  await expect(page.getByText(/400°F/)).toBeVisible();
+  await captureScreen(page, 'plan-meal-us', { height: 1750 });
+
+  await page.goto('/settings/food');
+  await page.getByPlaceholder('Mushrooms, olives').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'plan-uncertain-allergies');
+});
+
 test('the locked plan', async ({ page, openApp }) => {
   await openApp({ path: '/plan', isPremium: false });
   await expect(page.getByRole('button', { name: 'See Premium' })).toBeVisible();
@@ -94,12 +176,11 @@ test('the first period', async ({ page, openApp }) => {
 });
 
 test('the luteal phase', async ({ page, openApp }) => {
-  const today = getLocalDate(Date.now(), 'UTC');
   const periods = [-18, -47].map((dayOffset) =>
     createSave('cycleLog', {
       id: `period${dayOffset}`,
-      periodStart: addDaysToDate(today, dayOffset),
-      periodEnd: addDaysToDate(today, dayOffset + 4),
+      periodStart: addDaysToDate(TODAY, dayOffset),
+      periodEnd: addDaysToDate(TODAY, dayOffset + 4),
     }),
   );
   await openApp({ path: '/cycle', records: [CYCLE_PROFILE, ...periods] });
@@ -111,7 +192,7 @@ test('the luteal phase', async ({ page, openApp }) => {
 });
 
 test('an unknown phase', async ({ page, openApp }) => {
-  const periodStart = addDaysToDate(getLocalDate(Date.now(), 'UTC'), -60);
+  const periodStart = addDaysToDate(TODAY, -60);
   await openApp({
     path: '/cycle',
     records: [

@@ -1,4 +1,4 @@
-import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
 import { catalogueSchema, MEAL_ART_SCHEME } from '@evenweek/domain';
@@ -33,8 +33,11 @@ for (const meal of meals) {
   }
 }
 
-rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
-mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+// The directory itself stays, because a running Metro stops watching one that is recreated.
+for (const fileName of readdirSync(OUTPUT_DIRECTORY)) {
+  if (!imagesByName.has(fileName.replace(/\.webp$/, '')))
+    rmSync(new URL(fileName, OUTPUT_DIRECTORY));
+}
 for (const [name, { body, sizePx }] of imagesByName) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${sizePx}" height="${sizePx}" viewBox="0 0 128 128">${body}</svg>`;
   const image = await sharp(Buffer.from(svg)).webp({ quality: 88 }).toBuffer();

@@ -29,8 +29,36 @@ describe('allergies', () => {
     ['kiwi and strawberry', 'Strawberries'],
     ['olives', 'Olive oil'],
     ['pea', 'Pea protein powder'],
+    ['canola', 'Rapeseed oil'],
+    ['alpha-gal', 'Lean lamb leg'],
   ])('"%s" excludes the ingredient %s', (allergy, name) => {
     expect(isAllowed({ allergies: [allergy] }, { ingredientNames: [name] })).toBe(false);
+  });
+
+  test.each([
+    ['penuts', 'peanut'],
+    ['treenuts', 'tree_nut'],
+    ['wallnuts', 'tree_nut'],
+    ['shelfish', 'crustacean'],
+    ['diary', 'milk'],
+    ['egs', 'egg'],
+    ['selery', 'celery'],
+    ['glutin intolerant', 'gluten'],
+  ] as const)('the misspelt "%s" excludes the allergen %s', (allergy, allergen) => {
+    expect(isAllowed({ allergies: [allergy] }, { allergens: [allergen] })).toBe(false);
+  });
+
+  test.each([
+    ['strawberrys', 'Strawberries'],
+    ['avacado', 'Avocado'],
+    ['brocolli', 'Broccoli'],
+    ['zucini', 'Courgette'],
+  ])('the misspelt "%s" excludes the ingredient %s', (allergy, name) => {
+    expect(isAllowed({ allergies: [allergy] }, { ingredientNames: [name] })).toBe(false);
+  });
+
+  test('a peanut allergy excludes lupin', () => {
+    expect(isAllowed({ allergies: ['peanut'] }, { allergens: ['lupin'] })).toBe(false);
   });
 
   test('a tree nut allergy allows peanuts', () => {
@@ -45,6 +73,8 @@ describe('dislikes', () => {
     ['cilantro', 'Fresh coriander'],
     ['no raw onions', 'Red onion'],
     ['cheese', 'Paneer'],
+    ['meat', 'Chicken breast'],
+    ['mushroms', 'Mushrooms'],
     ['jalapeños', 'Chilli flakes'],
     ['yoghurt', 'Fat-free Greek yogurt'],
   ])('"%s" excludes %s', (dislike, name) => {
@@ -55,6 +85,9 @@ describe('dislikes', () => {
     ['egg', 'Eggplant'],
     ['pea', 'Pears'],
     ['olives', 'Olive oil'],
+    ['cherries', 'Cherry tomatoes'],
+    ['beer', 'Beef mince'],
+    ['melon', 'Lemon'],
     ['constructor', 'Rice'],
     ['.*', 'Rice'],
   ])('"%s" allows %s', (dislike, name) => {

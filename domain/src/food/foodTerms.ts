@@ -1,7 +1,9 @@
 import { isAllergen, ALLERGENS, type Allergen } from './foodOptions';
+import { listSpellingCorrections } from './foodSpelling';
 import {
   ALLERGEN_SOURCES,
   ALLERGEN_TERMS,
+  CROSS_REACTIVE_ALLERGENS,
   DISLIKE_EXEMPTIONS,
   FILLER_WORDS,
   FOOD_GROUPS,
@@ -42,17 +44,29 @@ function getEntries<Value>(
   return (Object.hasOwn(table, key) && table[key]) || [];
 }
 
-/** Splits "no mushrooms or raw onion" into "mushroom" and "onion". */
-function splitIntoPhrases(text: string): string[] {
+/** Splits "no mushrooms or raw onion" into "no mushrooms" and "raw onion". */
+export function splitIntoTerms(text: string): string[] {
   return text
     .split(/[,;/&+]|\b(?:and|or)\b/i)
-    .map((part) =>
-      normalizeFoodName(part)
+    .map((term) => term.trim())
+    .filter(Boolean);
+}
+
+/** Splits "no mushrooms or raw onion" into "mushroom" and "onion". */
+export function splitIntoPhrases(text: string): string[] {
+  return splitIntoTerms(text)
+    .map((term) =>
+      normalizeFoodName(term)
         .split(' ')
         .filter((word) => !FILLER_WORDS.includes(word))
         .join(' '),
     )
     .filter(Boolean);
+}
+
+/** The typed spelling is kept, because the catalogue may have a food that the vocabulary lacks. */
+function parsePhrases(text: string): string[] {
+  return splitIntoPhrases(text).flatMap((phrase) => [phrase, ...listSpellingCorrections(phrase)]);
 }
 
 function addRelatedPhrases(phrases: readonly string[]): string[] {
@@ -71,9 +85,15 @@ function addSingleWords(phrase: string): string[] {
   return [phrase, ...phrase.split(' ').filter((word) => !GENERIC_WORDS.includes(word))];
 }
 
+function addCrossReactiveAllergens(allergen: Allergen): Allergen[] {
+  return [allergen, ...(CROSS_REACTIVE_ALLERGENS[allergen] ?? [])];
+}
+
 export function parseAllergy(allergy: string): FoodTerm {
-  if (isAllergen(allergy)) return { allergens: [allergy], phrases: [], exemptPhrases: [] };
-  const phrases = addRelatedPhrases(splitIntoPhrases(allergy).flatMap(addSingleWords));
+  if (isAllergen(allergy)) {
+    return { allergens: addCrossReactiveAllergens(allergy), phrases: [], exemptPhrases: [] };
+  }
+  const phrases = addRelatedPhrases(parsePhrases(allergy).flatMap(addSingleWords));
   const allergens = ALLERGENS.filter((allergen) =>
     phrases.some(
       (phrase) =>
@@ -81,11 +101,11 @@ export function parseAllergy(allergy: string): FoodTerm {
         ALLERGEN_SOURCES[allergen]?.includes(phrase),
     ),
   );
-  return { allergens, phrases, exemptPhrases: [] };
+  return { allergens: allergens.flatMap(addCrossReactiveAllergens), phrases, exemptPhrases: [] };
 }
 
 export function parseDislike(dislike: string): FoodTerm {
-  const phrases = addRelatedPhrases(splitIntoPhrases(dislike));
+  const phrases = addRelatedPhrases(parsePhrases(dislike));
   return {
     allergens: phrases.flatMap((phrase) => getEntries(ALLERGEN_TERMS, phrase)),
     phrases,

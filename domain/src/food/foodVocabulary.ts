@@ -14,11 +14,27 @@ export const GENERIC_WORDS = (
   'sauce seed sweet tinned white whole'
 ).split(' ');
 
+/**
+ * Foods that no other table in this file names. A typo is corrected towards these, and none of them
+ * is itself taken for a typo.
+ */
+export const OTHER_FOOD_WORDS = (
+  'alcohol anise apple artichoke asparagus balsamic banana basil beansprout beer broccoli ' +
+  'buckwheat bulgur cabbage caper cardamom carrot cauliflower chard chestnut chia cinnamon clove ' +
+  'coffee couscous cream cucumber cumin date dill fennel fenugreek fig gelatin gelatine ginger ' +
+  'goat grape hemp honey kale kefir lamb latex lemongrass lettuce liver mango maple mayonnaise ' +
+  'melon mint miso noodle nutmeg okra oregano papaya parsley parsnip pear pesto pickle pine ' +
+  'pineapple pollen pomegranate poppy pumpkin quinoa radish raisin rhubarb rice rosemary sage ' +
+  'salt seitan sour soup spinach sprout sugar sunflower tamari tea tempeh thyme tortilla ' +
+  'turmeric turnip vanilla vinegar watermelon wine yeast'
+).split(' ');
+
 /** Each row lists the names of one food. */
 export const SYNONYMS: readonly (readonly string[])[] = [
   ['aubergine', 'eggplant', 'brinjal'],
   ['avocado', 'guacamole'],
   ['beetroot', 'beet'],
+  ['broad bean', 'fava', 'fava bean'],
   ['butter bean', 'lima bean'],
   ['chickpea', 'garbanzo', 'garbanzo bean', 'chick pea', 'chana', 'gram flour', 'hummus'],
   ['chilli', 'chili', 'chile', 'chily', 'chilly', 'jalapeno', 'chipotle', 'cayenne'],
@@ -27,11 +43,14 @@ export const SYNONYMS: readonly (readonly string[])[] = [
   ['courgette', 'zucchini'],
   ['kiwi', 'kiwifruit', 'kiwi fruit'],
   ['linseed', 'flax', 'flaxseed'],
+  ['mayonnaise', 'mayo'],
   ['mushroom', 'shiitake', 'fungi', 'porcini'],
   ['oat', 'oatmeal', 'porridge', 'oatcake'],
   ['pak choi', 'bok choy', 'bok choi', 'pak choy'],
   ['pepper', 'bell pepper', 'capsicum'],
+  ['pitta', 'pita'],
   ['prawn', 'shrimp'],
+  ['rapeseed', 'canola', 'rapeseed oil', 'canola oil'],
   ['rocket', 'arugula'],
   ['seaweed', 'nori', 'wakame'],
   ['soya', 'soy'],
@@ -44,6 +63,7 @@ export const SYNONYMS: readonly (readonly string[])[] = [
 /** General terms, with the foods that each covers. */
 export const FOOD_GROUPS: Readonly<Record<string, readonly string[]>> = {
   allium: ['onion', 'garlic', 'leek', 'chive'],
+  'alpha gal': ['red meat'],
   bean: ['edamame'],
   beef: ['steak', 'veal', 'brisket'],
   berry: ['blueberry', 'strawberry', 'raspberry', 'blackberry', 'cranberry'],
@@ -52,6 +72,7 @@ export const FOOD_GROUPS: Readonly<Record<string, readonly string[]>> = {
   chocolate: ['cocoa'],
   citrus: ['lemon', 'lime', 'orange', 'grapefruit', 'clementine'],
   legume: ['bean', 'lentil', 'chickpea', 'pea', 'peanut', 'soya'],
+  meat: ['red meat', 'poultry'],
   nightshade: ['tomato', 'potato', 'aubergine', 'pepper', 'chilli', 'paprika'],
   onion: ['shallot'],
   orange: ['clementine'],
@@ -96,20 +117,27 @@ export const ALLERGEN_TERMS: Readonly<Record<string, readonly Allergen[]>> = {
 /** An allergy to one of these excludes its whole allergen. A dislike excludes only the food. */
 export const ALLERGEN_SOURCES: Readonly<Partial<Record<Allergen, readonly string[]>>> = {
   celery: ['celeriac'],
-  crustacean: ['prawn', 'crab', 'lobster', 'crayfish'],
+  crustacean: ['prawn', 'crab', 'lobster', 'crayfish', 'scampi', 'langoustine'],
   fish: ['salmon', 'tuna', 'cod', 'haddock', 'mackerel', 'sardine', 'anchovy', 'trout'],
   gluten: ['barley', 'rye', 'spelt', 'coeliac', 'celiac'],
   milk: ['milk', 'lactose', 'casein', 'whey', 'cheese', 'yogurt'],
-  mollusc: ['mussel', 'oyster', 'clam', 'scallop', 'squid'],
+  mollusc: ['mussel', 'oyster', 'clam', 'scallop', 'squid', 'calamari', 'octopus'],
+  lupin: ['lupini'],
   peanut: ['groundnut', 'arachis'],
   sesame: ['tahini'],
   soy: ['soybean', 'tofu', 'edamame'],
   tree_nut: ['almond', 'walnut', 'cashew', 'hazelnut', 'pecan', 'pistachio', 'macadamia'],
 };
 
+/** An allergy to the key also excludes these allergens, to which it is known to cross-react. */
+export const CROSS_REACTIVE_ALLERGENS: Readonly<Partial<Record<Allergen, readonly Allergen[]>>> = {
+  peanut: ['lupin'],
+};
+
 /** Foods that share a word with a dislike but not its taste. Allergies get no such exemption. */
 export const DISLIKE_EXEMPTIONS: Readonly<Record<string, readonly string[]>> = {
   butter: ['butter bean', 'peanut butter', 'almond butter'],
+  cherry: ['cherry tomato'],
   milk: ['coconut milk', 'soya milk', 'almond milk', 'oat milk'],
   olive: ['olive oil'],
   pea: ['pea protein'],

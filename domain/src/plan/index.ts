@@ -1,5 +1,6 @@
 export * from './catalogue';
 export * from './cyclePhase';
+export * from './foodAmounts';
 export * from './groceryList';
 export * from './mealSlots';
 export * from './periodRules';

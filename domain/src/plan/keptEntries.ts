@@ -54,6 +54,9 @@ function createEatenEntry(input: PlanInput, planned: PlannedMeal, log: EatenMeal
     ...createEntry(planned.slot, meal ?? createMealFromLog(planned, log), planned.servings),
     isSwapped: planned.isSwapped,
     mealLogId: log.id,
+    kcal: log.kcal,
+    proteinG: log.proteinG,
+    fibreG: log.fibreG,
   };
 }
 

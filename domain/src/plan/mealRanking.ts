@@ -12,7 +12,7 @@ export const MAX_WEEKLY_MAIN_COUNT = 2;
 
 /** Costs of a portion, for each slot share by which it misses its goal. */
 const PORTION_COSTS = {
-  energyDeviation: 3,
+  energyDeviation: 3.6,
   proteinShortfall: 5,
   /** Beyond EXCESS_TOLERANCE. Lean recipes would otherwise reach twice the target. */
   proteinExcess: 1.1,
@@ -22,7 +22,7 @@ const PORTION_COSTS = {
   fibreShortfall: 0.5,
   lutealFibreShortfall: 1.2,
   /** Beyond EXCESS_TOLERANCE. A day of pulses would otherwise reach three times the target. */
-  fibreExcess: 0.7,
+  fibreExcess: 1.2,
   /** For each serving away from the recipe as written. */
   scaling: 0.3,
 };
@@ -31,7 +31,7 @@ const EXCESS_TOLERANCE = 0.3;
 
 /** Costs of a recipe. The last two are so high that they apply only when nothing else is left. */
 const RECIPE_COSTS = {
-  preferredCuisine: -0.7,
+  preferredCuisine: -1,
   newIngredient: 0.26,
   jitter: 0.55,
   eatenLastWeek: 0.7,
@@ -40,7 +40,7 @@ const RECIPE_COSTS = {
   overWeeklyLimit: 100,
   plannedOnSameDay: 1000,
 };
-const REPEAT_COSTS: Record<Course, number> = { breakfast: 0.45, main: 0.8, snack: 0.4, top_up: 0 };
+const REPEAT_COSTS: Record<Course, number> = { breakfast: 0.6, main: 0.9, snack: 0.55, top_up: 0 };
 
 export interface DraftDay {
   day: CalendarDay;

@@ -1,4 +1,5 @@
 import { findCurrentMedication } from '../dose/doseSummary';
+import { getDoseNoun } from '../dose/medicines';
 import {
   getDaysSinceShot,
   getIntervalDays,
@@ -17,6 +18,7 @@ export interface CalendarDay {
   tag: PlanTag;
   /** Null for a daily medicine, and before the first dose. */
   daysSinceShot: number | null;
+  doseNoun: 'shot' | 'dose';
   isDailyMedicine: boolean;
   isLuteal: boolean;
 }
@@ -56,6 +58,7 @@ export function buildPlanCalendar(input: PlanCalendarInput): CalendarDay[] {
         isPregnantOrBreastfeeding,
       }),
       daysSinceShot,
+      doseNoun: getDoseNoun(medication?.route ?? 'injection'),
       isDailyMedicine,
       isLuteal: cycleTracking && getCycleStatus(input.periods, date).phase === 'luteal',
     };

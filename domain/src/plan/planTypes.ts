@@ -24,7 +24,7 @@ export interface PlanInput {
   seed?: string;
 }
 
-/** One portion of a recipe in one slot. The nutrients are for the portion. */
+/** One portion of a recipe in one slot. The nutrients are for the portion, or as logged once it is eaten. */
 export interface PlanEntry extends NutrientTotals {
   slot: MealSlot;
   meal: MealTemplate;

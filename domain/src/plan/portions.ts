@@ -1,17 +1,7 @@
-import { formatNumber, roundTo } from '../quantities';
+import { roundTo } from '../quantities';
 import type { FoodItem } from '../records';
 import type { Catalogue, MealIngredient, RecipeUnit } from './catalogue';
 import type { PlanEntry } from './planTypes';
-
-const QUARTER_GLYPHS = ['', '¼', '½', '¾'];
-const UNIT_PLURALS: Readonly<Record<string, string>> = {
-  g: 'g',
-  ml: 'ml',
-  tsp: 'tsp',
-  tbsp: 'tbsp',
-  bunch: 'bunches',
-  loaf: 'loaves',
-};
 
 /** Returns the finest amount of `unit` that a kitchen measures, around `qty`. */
 function getMeasuringStep(qty: number, unit: RecipeUnit): number {
@@ -27,20 +17,6 @@ export function scaleIngredients({ meal, servings }: PlanEntry): MealIngredient[
     const qty = Math.max(1, Math.round(exactQty / step)) * step;
     return { ...ingredient, qty, grams: (ingredient.grams * qty) / ingredient.qty };
   });
-}
-
-/** Formats `value` to the nearest quarter: "½", "1¼". */
-export function formatQuarters(value: number): string {
-  const quarterCount = Math.round(value * 4);
-  const wholePart = quarterCount >= 4 ? formatNumber(Math.floor(quarterCount / 4)) : '';
-  return `${wholePart}${QUARTER_GLYPHS[quarterCount % 4]}` || '0';
-}
-
-/** Formats a recipe or purchase amount: "2", "½ tsp", "3 tins", "1.25 kg". */
-export function formatFoodAmount(qty: number, unit: string): string {
-  if (unit === 'piece') return formatQuarters(qty);
-  if (unit === 'g' && qty >= 1000) return `${formatNumber(qty / 1000, 2)} kg`;
-  return `${formatQuarters(qty)} ${qty > 1 ? (UNIT_PLURALS[unit] ?? `${unit}s`) : unit}`;
 }
 
 /** Returns the foods to log for eating `fraction` of `entry`: one for each ingredient with energy. */

@@ -15,7 +15,7 @@ const MIN_TOP_UP_KCAL = 120;
 const TOP_UP_ENERGY_SHARE = 0.4;
 const TOP_UP_PROTEIN_SHARE = 0.25;
 const LUTEAL_ENERGY_FACTOR = 1.05;
-const LUTEAL_FIBRE_FACTOR = 1.5;
+const LUTEAL_FIBRE_FACTOR = 1.25;
 
 /** The gentle factor leaves room for the luteal increase under GENTLE_MAX_ENERGY_FRACTION. */
 const ENERGY_FACTORS: Record<PlanTag, number> = { gentle: 0.665, standard: 1, full: 1.1 };

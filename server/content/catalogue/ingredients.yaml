@@ -71,6 +71,7 @@ basil:
   per100g: { kcal: 23, proteinG: 3.15, fibreG: 1.6, fatG: 0.64 }
   allergens: []
   animalContent: none
+  gramsPerUnit: { tsp: 1, tbsp: 3 }
   purchase: { unit: bunch, grams: 30 }
   art: herb
 
@@ -81,6 +82,7 @@ beansprouts:
   per100g: { kcal: 30, proteinG: 3.04, fibreG: 1.8, fatG: 0.18 }
   allergens: []
   animalContent: none
+  contains: [mung beans]
   purchase: { unit: bag, grams: 300 }
 
 beetroot:
@@ -190,6 +192,7 @@ chives:
   per100g: { kcal: 30, proteinG: 3.27, fibreG: 2.5, fatG: 0.73 }
   allergens: []
   animalContent: none
+  gramsPerUnit: { tsp: 1, tbsp: 3 }
   purchase: { unit: bunch, grams: 25 }
 
 coriander:
@@ -199,6 +202,7 @@ coriander:
   per100g: { kcal: 23, proteinG: 2.13, fibreG: 2.8, fatG: 0.52 }
   allergens: []
   animalContent: none
+  gramsPerUnit: { tsp: 1, tbsp: 3 }
   purchase: { unit: bunch, grams: 30 }
 
 courgette:
@@ -229,6 +233,7 @@ dill:
   per100g: { kcal: 43, proteinG: 3.46, fibreG: 2.1, fatG: 1.12 }
   allergens: []
   animalContent: none
+  gramsPerUnit: { tsp: 1, tbsp: 3 }
   purchase: { unit: bunch, grams: 25 }
   art: herb
 
@@ -344,6 +349,7 @@ mint:
   per100g: { kcal: 44, proteinG: 3.29, fibreG: 6.8, fatG: 0.73 }
   allergens: []
   animalContent: none
+  gramsPerUnit: { tsp: 1, tbsp: 3 }
   purchase: { unit: bunch, grams: 30 }
   art: herb
 
@@ -395,6 +401,7 @@ parsley:
   per100g: { kcal: 36, proteinG: 2.97, fibreG: 3.3, fatG: 0.79 }
   allergens: []
   animalContent: none
+  gramsPerUnit: { tsp: 1, tbsp: 3 }
   purchase: { unit: bunch, grams: 30 }
 
 pear:
@@ -765,7 +772,7 @@ hummus:
   per100g: { kcal: 237, proteinG: 7.78, fibreG: 5.5, fatG: 17.82 }
   allergens: [sesame]
   animalContent: none
-  contains: [chickpeas, tahini, garlic, lemon]
+  contains: [chickpeas, tahini, garlic, lemon, rapeseed oil, sunflower oil]
   gramsPerUnit: { tbsp: 15 }
   purchase: { unit: tub, grams: 200 }
 
@@ -827,7 +834,7 @@ seitan:
   per100g: { kcal: 122.1, proteinG: 24.8, fibreG: 0.2, fatG: 0.61 }
   allergens: [gluten, soy]
   animalContent: none
-  contains: [wheat]
+  contains: [wheat, garlic]
   purchase: { unit: pack, grams: 250 }
 
 silken-tofu:
@@ -867,6 +874,7 @@ tempeh:
   per100g: { kcal: 192, proteinG: 20.29, fibreG: 0, fatG: 10.8 }
   allergens: [soy]
   animalContent: none
+  contains: [soya beans]
   purchase: { unit: pack, grams: 200 }
 
 tofu:
@@ -895,7 +903,7 @@ bread:
   per100g: { kcal: 252, proteinG: 12.45, fibreG: 6, fatG: 3.5 }
   allergens: [gluten, soy]
   animalContent: none
-  contains: [wheat]
+  contains: [wheat, yeast, rapeseed oil]
   gramsPerUnit: { slice: 36 }
   purchase: { unit: loaf, grams: 720 }
   isIndivisible: true
@@ -908,7 +916,7 @@ chapati:
   per100g: { kcal: 299, proteinG: 7.85, fibreG: 9.7, fatG: 9.2 }
   allergens: [gluten]
   animalContent: none
-  contains: [wheat]
+  contains: [wheat, rapeseed oil]
   gramsPerUnit: { piece: 43 }
   purchase: { unit: pack, grams: 258 }
   isIndivisible: true
@@ -932,7 +940,7 @@ muffin:
   per100g: { kcal: 203, proteinG: 8.8, fibreG: 6.7, fatG: 2.1 }
   allergens: [gluten, soy, milk]
   animalContent: animal_product
-  contains: [wheat]
+  contains: [wheat, yeast, polenta]
   gramsPerUnit: { piece: 66 }
   purchase: { unit: pack, grams: 264 }
   isIndivisible: true
@@ -944,7 +952,7 @@ pitta:
   per100g: { kcal: 262, proteinG: 9.8, fibreG: 6.1, fatG: 1.71 }
   allergens: [gluten]
   animalContent: none
-  contains: [wheat]
+  contains: [wheat, yeast]
   gramsPerUnit: { piece: 64 }
   purchase: { unit: pack, grams: 384 }
   isIndivisible: true
@@ -957,7 +965,7 @@ wrap:
   per100g: { kcal: 310, proteinG: 9.76, fibreG: 9.8, fatG: 9.76 }
   allergens: [gluten]
   animalContent: none
-  contains: [wheat]
+  contains: [wheat, rapeseed oil]
   gramsPerUnit: { piece: 41 }
   purchase: { unit: pack, grams: 328 }
   isIndivisible: true
@@ -1529,7 +1537,7 @@ chicken-stock:
   per100g: { kcal: 6, proteinG: 0.64, fibreG: 0, fatG: 0.21 }
   allergens: [celery]
   animalContent: meat
-  contains: [onion, carrot, garlic]
+  contains: [onion, carrot, garlic, yeast]
   gramsPerUnit: { ml: 1 }
   purchase: { unit: pack, grams: 4000 }
 
@@ -1637,7 +1645,7 @@ mayonnaise:
   per100g: { kcal: 238, proteinG: 0.37, fibreG: 0, fatG: 22.22 }
   allergens: [egg, mustard]
   animalContent: animal_product
-  contains: [lemon, cornflour]
+  contains: [lemon, cornflour, rapeseed oil, vinegar]
   gramsPerUnit: { tbsp: 15 }
   purchase: { unit: jar, grams: 400 }
 
@@ -1659,6 +1667,7 @@ mustard:
   per100g: { kcal: 60, proteinG: 3.74, fibreG: 4, fatG: 3.34 }
   allergens: [mustard, sulphite]
   animalContent: none
+  contains: [vinegar, wine]
   gramsPerUnit: { tsp: 5 }
   purchase: { unit: jar, grams: 185 }
 
@@ -1722,7 +1731,7 @@ pesto:
   per100g: { kcal: 418, proteinG: 9.83, fibreG: 1.8, fatG: 37.6 }
   allergens: [milk, tree_nut, egg]
   animalContent: animal_product
-  contains: [pine nuts, cashews, cheese, garlic, olive oil]
+  contains: [pine nuts, cashews, cheese, garlic, olive oil, sunflower oil]
   gramsPerUnit: { tbsp: 16 }
   purchase: { unit: jar, grams: 190 }
   art: herb
@@ -1755,7 +1764,7 @@ salsa:
   per100g: { kcal: 29, proteinG: 1.52, fibreG: 1.9, fatG: 0.17 }
   allergens: []
   animalContent: none
-  contains: [onion, chilli, red pepper, garlic, coriander]
+  contains: [onion, chilli, red pepper, garlic, coriander, vinegar]
   gramsPerUnit: { tbsp: 16 }
   purchase: { unit: jar, grams: 300 }
   isSpicy: true
@@ -1789,7 +1798,7 @@ sriracha:
   per100g: { kcal: 93, proteinG: 1.93, fibreG: 2.2, fatG: 0.93 }
   allergens: [sulphite]
   animalContent: none
-  contains: [chilli, garlic]
+  contains: [chilli, garlic, vinegar]
   gramsPerUnit: { tsp: 6.5 }
   purchase: { unit: bottle, grams: 250 }
   isSpicy: true
@@ -1852,6 +1861,7 @@ vanilla:
   per100g: { kcal: 288, proteinG: 0.06, fibreG: 0, fatG: 0.06 }
   allergens: []
   animalContent: none
+  contains: [alcohol]
   gramsPerUnit: { tsp: 4.2 }
   purchase: { unit: bottle, grams: 38 }
 
@@ -1862,7 +1872,7 @@ vegetable-stock:
   per100g: { kcal: 5, proteinG: 0.24, fibreG: 0, fatG: 0.07 }
   allergens: [celery]
   animalContent: none
-  contains: [onion, carrot, leek, garlic, tomato]
+  contains: [onion, carrot, leek, garlic, tomato, yeast]
   gramsPerUnit: { ml: 1 }
   purchase: { unit: pack, grams: 4000 }
 

@@ -30,7 +30,7 @@ export function AddItemField({ onAdd }: { onAdd: (name: string) => Promise<void>
         <Column isFlexible>
           <TextBox
             accessibilityLabel="Add your own item"
-            placeholder="Add your own item"
+            placeholder="Add an item"
             value={text}
             onChangeText={setText}
             isInvalid={error !== null}

@@ -16,8 +16,13 @@ import {
   Text,
   Touchable,
 } from '@/design';
+import { useIsNarrow } from '@/features/plan/useIsNarrow';
+import { useKitchenUnits } from '@/features/plan/useKitchenUnits';
 
 import { describeLine, formatLineAmount, isStillNeeded } from './groceryText';
+
+/** Below this, the amount goes under the name. */
+const MIN_SINGLE_LINE_WIDTH = 260;
 
 interface GroceryRowProps {
   line: GroceryLine;
@@ -27,10 +32,17 @@ interface GroceryRowProps {
 
 export function GroceryRow({ line, onToggle, onDelete }: GroceryRowProps): ReactNode {
   const styles = useStyles();
-  const amount = formatLineAmount(line);
-  const detail = describeLine(line);
+  const units = useKitchenUnits();
+  const isNarrow = useIsNarrow(MIN_SINGLE_LINE_WIDTH);
+  const amount = formatLineAmount(line, units);
+  const detail = describeLine(line, units);
   const isDone = !isStillNeeded(line);
   const color = isDone ? 'textMuted' : 'text';
+  const amountText = amount !== '' && (
+    <Text variant="bodyStrong" color={color}>
+      {amount}
+    </Text>
+  );
   return (
     <Row gap="xxs">
       <Touchable
@@ -48,17 +60,14 @@ export function GroceryRow({ line, onToggle, onDelete }: GroceryRowProps): React
           <Text color={color} style={isDone && styles.struck}>
             {line.name}
           </Text>
+          {isNarrow && amountText}
           {detail && (
             <Text variant="caption" color={line.extraQty > 0 ? 'full' : 'textMuted'}>
               {detail}
             </Text>
           )}
         </Column>
-        {amount ? (
-          <Text variant="bodyStrong" color={color}>
-            {amount}
-          </Text>
-        ) : null}
+        {!isNarrow && amountText}
       </Touchable>
       {line.custom && (
         <IconButton

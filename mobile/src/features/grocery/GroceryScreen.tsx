@@ -6,6 +6,7 @@ import {
   type GroceryList,
 } from '@evenweek/domain';
 import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { Fragment, type ReactNode } from 'react';
@@ -32,6 +33,7 @@ import {
   Text,
 } from '@/design';
 import { createPlanWrites, usePlan, type Plan } from '@/features/plan/queries';
+import { useKitchenUnits } from '@/features/plan/useKitchenUnits';
 import { PremiumGate } from '@/features/premium/PremiumOffer';
 import { writeWithUndo } from '@/features/undo/undo';
 import { useToday } from '@/services/clock';
@@ -67,7 +69,7 @@ function ProgressCard({
   return (
     <Card>
       <Row isSpaced isWrapping>
-        <Column>
+        <Column style={styles.summary}>
           <Text variant="cardTitle">
             {doneCount === lines.length
               ? 'All ticked off'
@@ -96,6 +98,7 @@ function GroceryListScreen({ plan, list }: { plan: Plan; list: GroceryList }): R
   const styles = useStyles();
   const store = useStore();
   const { shareText } = useServices();
+  const units = useKitchenUnits();
   const lines = list.sections.flatMap((section) => section.lines);
 
   async function toggleLine(line: GroceryLine): Promise<void> {
@@ -123,7 +126,7 @@ function GroceryListScreen({ plan, list }: { plan: Plan; list: GroceryList }): R
           variant="soft"
           accessibilityLabel="Share list"
           isDisabled={!lines.some(isStillNeeded)}
-          onPress={() => shareText(formatSharedList(list))}
+          onPress={() => shareText(formatSharedList(list, units))}
         />
       }
     >
@@ -134,7 +137,13 @@ function GroceryListScreen({ plan, list }: { plan: Plan; list: GroceryList }): R
           icon={ShoppingBasket}
           title="Nothing to buy"
           message="Your plan has no meals to shop for. Add your own items above, or review your food preferences."
-        />
+        >
+          <Button
+            label="Food preferences"
+            variant="soft"
+            onPress={() => router.push('/settings/food')}
+          />
+        </EmptyState>
       )}
       {list.sections.map((section) => {
         const { label, icon, tone } = AISLE_CONTENT[section.aisle];
@@ -199,6 +208,7 @@ export function GroceryScreen(): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  summary: { flexShrink: 1 },
   track: {
     height: 8,
     borderRadius: RADIUS.pill,

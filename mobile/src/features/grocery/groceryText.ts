@@ -1,10 +1,11 @@
 import {
   formatCount,
-  formatFoodAmount,
   formatLocalDate,
+  formatPurchaseAmount,
   type Aisle,
   type GroceryLine,
   type GroceryList,
+  type KitchenUnits,
 } from '@evenweek/domain';
 import Beef from 'lucide-react-native/icons/beef';
 import Carrot from 'lucide-react-native/icons/carrot';
@@ -31,12 +32,15 @@ export const AISLE_CONTENT: Record<Aisle, { label: string; icon: IconComponent; 
 };
 
 /** Returns an empty string for a custom item, whose amount is part of its name. */
-export function formatLineAmount({ custom, qty, unit }: GroceryLine): string {
-  return custom ? '' : formatFoodAmount(qty, unit);
+export function formatLineAmount({ custom, qty, unit }: GroceryLine, units: KitchenUnits): string {
+  return custom ? '' : formatPurchaseAmount(qty, unit, units);
 }
 
-export function describeLine({ custom, mealCount, extraQty, unit }: GroceryLine): string | null {
-  if (extraQty > 0) return `Your plan changed: add ${formatFoodAmount(extraQty, unit)}`;
+export function describeLine(
+  { custom, mealCount, extraQty, unit }: GroceryLine,
+  units: KitchenUnits,
+): string | null {
+  if (extraQty > 0) return `Your plan changed: add ${formatPurchaseAmount(extraQty, unit, units)}`;
   return !custom && mealCount > 1 ? `For ${formatCount(mealCount, 'meal')}` : null;
 }
 
@@ -44,8 +48,8 @@ export function formatDateRange({ startDate, endDate }: GroceryList): string {
   return `${formatLocalDate(startDate, 'EEE d MMM')} to ${formatLocalDate(endDate, 'EEE d MMM')}`;
 }
 
-function formatSharedLine(line: GroceryLine): string {
-  const amount = line.checked ? formatFoodAmount(line.extraQty, line.unit) : formatLineAmount(line);
+function formatSharedLine(line: GroceryLine, units: KitchenUnits): string {
+  const amount = formatLineAmount(line.checked ? { ...line, qty: line.extraQty } : line, units);
   return amount ? `- ${line.name}: ${amount}` : `- ${line.name}`;
 }
 
@@ -54,9 +58,9 @@ export function isStillNeeded({ checked, extraQty }: GroceryLine): boolean {
 }
 
 /** Formats what is still to buy as plain text. */
-export function formatSharedList(list: GroceryList): string {
+export function formatSharedList(list: GroceryList, units: KitchenUnits): string {
   const sections = list.sections.flatMap(({ aisle, lines }) => {
-    const neededLines = lines.filter(isStillNeeded).map(formatSharedLine);
+    const neededLines = lines.filter(isStillNeeded).map((line) => formatSharedLine(line, units));
     return neededLines.length === 0
       ? []
       : [[AISLE_CONTENT[aisle].label, ...neededLines].join('\n')];

@@ -23,11 +23,13 @@ import { PremiumGate } from '@/features/premium/PremiumOffer';
 import { useIsPremium } from '@/features/premium/useIsPremium';
 import { useToday } from '@/services/clock';
 
+import { HeaderAction } from './HeaderAction';
 import { MealArt } from './MealArt';
-import { formatCuisine, SLOT_LABELS, TAG_CONTENT } from './planText';
+import { formatCuisine, formatProtein, SLOT_LABELS, TAG_CONTENT } from './planText';
 import { usePlan, type Plan } from './queries';
 import { AllergenCard, IngredientList, NutrientCard, StepList } from './RecipeDetails';
 import { SwapSheet } from './SwapSheet';
+import { UncertainTermNotices } from './UncertainTermNotices';
 import { useMealLogging } from './useMealLogging';
 
 const EATEN_FRACTIONS = [
@@ -41,8 +43,16 @@ function LogControls({ plan, entry }: { plan: Plan; entry: PlanEntry }): ReactNo
   const [fraction, setFraction] = useState(1);
   const { logEntry, removeLog } = useMealLogging(plan);
   const { mealLogId } = entry;
-  if (mealLogId)
-    return <Button label="Mark as not eaten" variant="soft" onPress={() => removeLog(mealLogId)} />;
+  if (mealLogId) {
+    return (
+      <>
+        <Text variant="captionStrong" color="primary" isCentered>
+          Eaten · {formatProtein(entry)} logged
+        </Text>
+        <Button label="Mark as not eaten" variant="soft" onPress={() => removeLog(mealLogId)} />
+      </>
+    );
+  }
 
   async function logAndClose(): Promise<void> {
     await logEntry(entry, fraction);
@@ -84,20 +94,19 @@ function MealDetail({
   const cuisine = formatCuisine(meal);
   const isToday = day.date === today;
   const slotLabel = entry.slot === 'topUp' ? 'Top-up' : SLOT_LABELS[entry.slot];
-  const swapButton = (
-    <Button
-      label="Swap"
-      icon={RefreshCw}
-      variant="soft"
-      isCompact
-      onPress={() => (isPremium ? setIsSwapping(true) : router.push('/paywall'))}
-    />
-  );
 
   return (
     <Screen
       title={slotLabel}
-      headerRight={mealLogId ? <Badge label="Eaten" icon={Check} /> : swapButton}
+      headerRight={
+        !mealLogId && (
+          <HeaderAction
+            label="Swap"
+            icon={RefreshCw}
+            onPress={() => (isPremium ? setIsSwapping(true) : router.push('/paywall'))}
+          />
+        )
+      }
       footer={isToday && <LogControls plan={plan} entry={entry} />}
     >
       <MealArt meal={meal} isHero />
@@ -122,6 +131,7 @@ function MealDetail({
           <IngredientList entry={entry} />
           <StepList steps={meal.steps} />
           <AllergenCard meal={meal} />
+          <UncertainTermNotices listName="allergies" terms={plan.input.preferences.allergies} />
           <Text variant="caption" color="textMuted" isCentered>
             Nutrition is estimated from USDA figures.{reviewedBy && ` Reviewed by ${reviewedBy}.`}
           </Text>

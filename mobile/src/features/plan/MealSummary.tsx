@@ -6,6 +6,10 @@ import { Column, SPACING, Text, Touchable } from '@/design';
 
 import { MealArt } from './MealArt';
 import { formatFibreAndEnergy, formatProtein } from './planText';
+import { useIsNarrow } from './useIsNarrow';
+
+/** Below this, the picture would leave too little room for a long word of the title. */
+const MIN_PICTURED_WIDTH = 240;
 
 interface MealSummaryProps {
   entry: PlanEntry;
@@ -19,6 +23,7 @@ interface MealSummaryProps {
 /** A pressable row with a meal's picture, title and nutrients. */
 export function MealSummary({ entry, caption, onPress, children }: MealSummaryProps): ReactNode {
   const { title } = entry.meal;
+  const isNarrow = useIsNarrow(MIN_PICTURED_WIDTH);
   return (
     <Touchable
       accessibilityLabel={`${caption}, ${title}, ${formatProtein(entry)}, ${formatFibreAndEnergy(entry)}`}
@@ -26,7 +31,7 @@ export function MealSummary({ entry, caption, onPress, children }: MealSummaryPr
       pressedScale={0.98}
       style={styles.row}
     >
-      <MealArt meal={entry.meal} />
+      {!isNarrow && <MealArt meal={entry.meal} />}
       <Column isFlexible>
         <Text variant="caption" color="textMuted">
           {caption}

@@ -9,13 +9,14 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactNode } from 'react';
 
 import { useStore } from '@/db/store';
-import { Button, IconButton, ListCard, ListRow, Screen, Skeleton, Text } from '@/design';
+import { IconButton, ListCard, ListRow, Screen, Skeleton, Text } from '@/design';
 import { PremiumGate } from '@/features/premium/PremiumOffer';
 import { useProfile } from '@/features/profile/queries';
 import { writeWithUndo } from '@/features/undo/undo';
 
 import { DayNotices } from './DayNotices';
 import { DaySummaryCard } from './DaySummaryCard';
+import { HeaderAction } from './HeaderAction';
 import { LogToggleButton } from './LogToggleButton';
 import { MEAL_CARD_HEIGHT, MealCard } from './MealCard';
 import { createPlanWrites, usePlan, type Plan } from './queries';
@@ -105,11 +106,9 @@ function UnlockedPlanScreen(): ReactNode {
       isTab
       title={TITLE}
       headerRight={
-        <Button
+        <HeaderAction
           label="Grocery list"
           icon={ShoppingBasket}
-          variant="soft"
-          isCompact
           onPress={() => router.push('/grocery')}
         />
       }

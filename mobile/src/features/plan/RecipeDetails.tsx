@@ -1,7 +1,8 @@
 import {
   ALLERGEN_LABELS,
-  formatFoodAmount,
   formatNumber,
+  formatRecipeAmount,
+  formatRecipeStep,
   scaleIngredients,
   type MealTemplate,
   type PlanEntry,
@@ -22,13 +23,16 @@ import {
   Text,
 } from '@/design';
 
-export function NutrientCard({ entry }: { entry: PlanEntry }): ReactNode {
+import { useKitchenUnits } from './useKitchenUnits';
+
+/** Shows the whole portion, like the ingredients, however much of it was logged. */
+export function NutrientCard({ entry: { meal, servings } }: { entry: PlanEntry }): ReactNode {
   const styles = useStyles();
   const figures = [
-    { label: 'Protein', value: `${formatNumber(entry.proteinG)} g` },
-    { label: 'Fibre', value: `${formatNumber(entry.fibreG)} g` },
-    { label: 'Fat', value: `${formatNumber(entry.meal.fatG * entry.servings)} g` },
-    { label: 'kcal', value: formatNumber(entry.kcal) },
+    { label: 'Protein', value: `${formatNumber(meal.proteinG * servings)} g` },
+    { label: 'Fibre', value: `${formatNumber(meal.fibreG * servings)} g` },
+    { label: 'Fat', value: `${formatNumber(meal.fatG * servings)} g` },
+    { label: 'kcal', value: formatNumber(meal.kcal * servings) },
   ];
   return (
     <Card style={styles.figures}>
@@ -46,6 +50,7 @@ export function NutrientCard({ entry }: { entry: PlanEntry }): ReactNode {
 
 export function IngredientList({ entry }: { entry: PlanEntry }): ReactNode {
   const styles = useStyles();
+  const units = useKitchenUnits();
   return (
     <>
       <SectionHeader
@@ -58,11 +63,9 @@ export function IngredientList({ entry }: { entry: PlanEntry }): ReactNode {
       />
       <ListCard>
         {scaleIngredients(entry).map(({ id, name, qty, unit }) => (
-          <Row key={id} gap="md" accessible style={styles.ingredient}>
-            <Column isFlexible>
-              <Text>{name}</Text>
-            </Column>
-            <Text variant="bodyStrong">{formatFoodAmount(qty, unit)}</Text>
+          <Row key={id} isSpaced isWrapping accessible style={styles.ingredient}>
+            <Text style={styles.ingredientName}>{name}</Text>
+            <Text variant="bodyStrong">{formatRecipeAmount(qty, unit, units)}</Text>
           </Row>
         ))}
       </ListCard>
@@ -72,6 +75,7 @@ export function IngredientList({ entry }: { entry: PlanEntry }): ReactNode {
 
 export function StepList({ steps }: { steps: readonly string[] }): ReactNode {
   const styles = useStyles();
+  const units = useKitchenUnits();
   return (
     <>
       <SectionHeader title="Method" />
@@ -84,7 +88,7 @@ export function StepList({ steps }: { steps: readonly string[] }): ReactNode {
               </Text>
             </View>
             <Column isFlexible>
-              <Text>{step}</Text>
+              <Text>{formatRecipeStep(step, units)}</Text>
             </Column>
           </Row>
         ))}
@@ -119,6 +123,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   figure: { flexGrow: 1, alignItems: 'center' },
   ingredient: { paddingVertical: 10 },
+  ingredientName: { flexShrink: 1 },
   step: { alignItems: 'flex-start' },
   stepNumber: {
     width: 26,

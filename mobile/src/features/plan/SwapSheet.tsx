@@ -37,7 +37,7 @@ function SwapOptions({ plan, day, entry, onClose }: SwapProps): ReactNode {
       <EmptyState
         icon={SearchX}
         title="Nothing else fits"
-        message="No other recipe suits this day as well as your allergies, diet and dislikes. Removing a dislike in Settings gives you more choice."
+        message="This is the only recipe that suits both this day and your allergies, diet and dislikes. Having fewer dislikes gives you more choice."
       />
     );
   }

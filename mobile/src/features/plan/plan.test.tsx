@@ -115,6 +115,27 @@ describe('the plan', () => {
   });
 });
 
+describe('a typed allergy', () => {
+  test('that matches no ingredient is reported before it is added', async () => {
+    const { user } = await renderApp({ url: '/settings/food' });
+
+    await user.type(await screen.findByPlaceholderText('Kiwi, for example'), 'latex');
+
+    expect(await screen.findByText(/^No ingredient .* matches “latex”/)).toBeOnTheScreen();
+  });
+
+  test('that is misspelt is explained beside a recipe’s allergens', async () => {
+    const preferences = createSave('preferences', {
+      ...DEFAULT_PREFERENCES,
+      allergies: ['penuts'],
+    });
+
+    await renderApp({ url: `/plan/meal?date=${TODAY}&slot=lunch`, records: [preferences] });
+
+    expect(await screen.findByText(/^We read “penuts” as peanut/)).toBeOnTheScreen();
+  });
+});
+
 describe('the catalogue', () => {
   const newCatalogue = {
     ...bundledCatalogue,
@@ -178,6 +199,14 @@ describe('the grocery list', () => {
 
     expect(screen.getByLabelText(/^Unsalted peanuts/)).toBeChecked();
     expect(screen.getByLabelText('Tea')).not.toBeChecked();
+  });
+
+  test('is in ounces and pounds for a member who uses US measures', async () => {
+    const profile = createSave('profile', buildProfile({ volumeUnit: 'floz' }));
+
+    await renderApp({ url: '/grocery', records: [...records, profile] });
+
+    expect(await screen.findByLabelText(/^Chicken breast, \S+ (oz|lb)/)).toBeOnTheScreen();
   });
 
   test('shares what is still to buy, by aisle', async () => {

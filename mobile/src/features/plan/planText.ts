@@ -54,10 +54,10 @@ export const SLOT_LABELS: Record<MealSlot, string> = {
   topUp: 'Optional top-up',
 };
 
-export function formatDayTitle({ tag, daysSinceShot }: DayPlan): string {
+export function formatDayTitle({ tag, daysSinceShot, doseNoun }: DayPlan): string {
   const { label } = TAG_CONTENT[tag];
   if (daysSinceShot === null) return label;
-  return `${label} · ${daysSinceShot === 0 ? 'shot day' : `day ${daysSinceShot} since shot`}`;
+  return `${label} · ${daysSinceShot === 0 ? `${doseNoun} day` : `day ${daysSinceShot} since ${doseNoun}`}`;
 }
 
 export function describeDay({ tag, isDailyMedicine }: DayPlan): string {

@@ -7,6 +7,7 @@ import {
   DIETS,
   isAllergen,
   MAX_NAME_LENGTH,
+  type TermListName,
 } from '@evenweek/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
@@ -25,6 +26,8 @@ import {
   type FieldProps,
 } from '@/design';
 import type { FormFields } from '@/features/forms/formResult';
+import { useDebouncedText } from '@/features/forms/useDebouncedText';
+import { UncertainTermNotices } from '@/features/plan/UncertainTermNotices';
 
 import { addAllergies, addTerms, type FoodValues } from './foodForm';
 
@@ -32,6 +35,7 @@ const DIET_OPTIONS = DIETS.map((value) => ({ value, label: DIET_LABELS[value] })
 const CUISINE_OPTIONS = CUISINES.map((value) => ({ value, label: CUISINE_LABELS[value] }));
 const ALLERGEN_OPTIONS = ALLERGENS.map((value) => ({ value, label: ALLERGEN_LABELS[value] }));
 const MEAL_COUNT_OPTIONS = [2, 3, 4, 5].map((value) => ({ value, label: `${value} meals` }));
+const TYPING_PAUSE_MS = 700;
 
 export function TasteFields({
   form: { values, setValues },
@@ -69,6 +73,7 @@ export function TasteFields({
 }
 
 interface TermListFieldProps extends FieldProps {
+  listName: TermListName;
   placeholder: string;
   terms: readonly string[];
   text: string;
@@ -78,6 +83,7 @@ interface TermListFieldProps extends FieldProps {
 }
 
 function TermListField({
+  listName,
   placeholder,
   terms,
   text,
@@ -86,6 +92,8 @@ function TermListField({
   onRemove,
   ...fieldProps
 }: TermListFieldProps): ReactNode {
+  // Text that is not yet added is also saved, so it is checked too.
+  const debouncedText = useDebouncedText(text, TYPING_PAUSE_MS);
   return (
     <Field {...fieldProps}>
       <Row>
@@ -124,6 +132,7 @@ function TermListField({
           ))}
         </Row>
       )}
+      <UncertainTermNotices listName={listName} terms={addTerms(terms, debouncedText)} />
     </Field>
   );
 }
@@ -143,6 +152,7 @@ export function AvoidanceFields({
         onChange={(toggledAllergies) => setValues({ allergies: toggledAllergies })}
       />
       <TermListField
+        listName="allergies"
         label="Other allergies"
         placeholder="Kiwi, for example"
         error={errors.allergies}
@@ -157,6 +167,7 @@ export function AvoidanceFields({
         }
       />
       <TermListField
+        listName="dislikes"
         label="Dislikes"
         placeholder="Mushrooms, olives"
         error={errors.dislikes}

@@ -174,7 +174,7 @@
     orzo: 30 g
     celery: 1 stick
     chicken-stock: 400 ml
-    dill: 3 g
+    dill: 1 tbsp
   steps:
     - Simmer the diced carrot and celery in the stock for 5 minutes.
     - Lower in the chicken and poach for 14 minutes, until white throughout, adding the orzo half way.
@@ -216,7 +216,7 @@
     lettuce: 100 g
     cherry-tomatoes: 80 g
     yogurt: 3 tbsp
-    chives: 3 g
+    chives: 1 tbsp
   steps:
     - Boil the egg for 8 minutes and grill the bacon until crisp.
     - Thin the yogurt with a spoonful of water and add the snipped chives.

@@ -8,7 +8,7 @@
   ingredients:
     egg: 2
     bread: 1 slice
-    chives: 3 g
+    chives: 1 tbsp
   steps:
     - Lower the eggs into simmering water and cook for 7 minutes.
     - Toast the bread, then peel the eggs and crush them over it with the chives and a little salt.
@@ -99,7 +99,7 @@
     peas: 50 g
     rice: 40 g
     turmeric: 0.25 tsp
-    parsley: 5 g
+    parsley: 2 tbsp
     olive-oil: 0.5 tsp
   steps:
     - Boil the rice with the turmeric for 12 minutes, adding the peas for the last 3.
@@ -119,7 +119,7 @@
     peas: 60 g
     milk: 150 ml
     cornflour: 2 tsp
-    parsley: 8 g
+    parsley: 3 tbsp
   steps:
     - Boil the potato for 15 minutes, adding the peas near the end.
     - Poach the cod in the milk for 7 minutes and lift it out.
@@ -176,7 +176,7 @@
   art: bowl-green
   ingredients:
     peas: 170 g
-    mint: 5 g
+    mint: 2 tbsp
     cannellini: 120 g
     hemp: 1 tbsp
     water: 350 ml
@@ -357,7 +357,7 @@
     rice-cakes: 2
     hemp: 1 tbsp
     yeast: 1 tbsp
-    mint: 2 g
+    mint: 2 tsp
   steps:
     - Boil the peas for 3 minutes and drain.
     - Crush them with the yeast and mint, pile onto the rice cakes and sprinkle with hemp.

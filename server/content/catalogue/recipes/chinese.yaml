@@ -264,7 +264,7 @@
     egg: 2
     water: 150 ml
     tamari: 1 tsp
-    chives: 2 g
+    chives: 2 tsp
   steps:
     - Beat the eggs with the warm water and strain into a bowl.
     - Cover and steam gently for 11 minutes, until set with a slight wobble.

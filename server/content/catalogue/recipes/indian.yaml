@@ -12,7 +12,7 @@
     chapati: 1
     red-onion: 0.25
     chilli: 0.25
-    coriander: 3 g
+    coriander: 1 tbsp
     rapeseed-oil: 0.5 tsp
   steps:
     - Beat the eggs and whites with the finely chopped vegetables and coriander.
@@ -361,7 +361,7 @@
   minutes: 4
   art: glass-white
   ingredients:
-    mint: 3 g
+    mint: 1 tbsp
     yogurt: 170 g
     cumin: 0.25 tsp
     water: 120 ml

@@ -28,7 +28,7 @@
     cannellini: 100 g
     hard-cheese: 10 g
     chilli-flakes: 0.25 tsp
-    basil: 3 g
+    basil: 1 tbsp
   steps:
     - Simmer the tomatoes, beans and chilli in a small pan for 6 minutes.
     - Make hollows, crack in the eggs and cover until the whites are firm.
@@ -159,7 +159,7 @@
     cod: 170 g
     courgette: 0.5
     baby-potatoes: 160 g
-    basil: 3 g
+    basil: 1 tbsp
     olive-oil: 1 tsp
   steps:
     - Heat the oven to 200°C and put the potatoes on to boil.
@@ -199,7 +199,7 @@
     green-lentils: 150 g
     tinned-tomatoes: 200 g
     hard-cheese: 10 g
-    basil: 5 g
+    basil: 2 tbsp
   steps:
     - Grill thin slices of aubergine until golden on both sides.
     - Simmer the lentils with the tomatoes and basil for 5 minutes.
@@ -310,11 +310,11 @@
   course: snack
   tags: [standard, full]
   minutes: 4
-  art: oden
+  art: green-salad
   ingredients:
     cherry-tomatoes: 100 g
     mozzarella: 60 g
-    basil: 3 g
+    basil: 1 tbsp
     balsamic: 1 tsp
   steps:
     - Thread the tomatoes, cubes of mozzarella and basil leaves onto cocktail sticks.

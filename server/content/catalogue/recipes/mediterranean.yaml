@@ -45,7 +45,7 @@
     tomato: 1
     bread: 1 slice
     lemon: 0.25
-    parsley: 3 g
+    parsley: 1 tbsp
   steps:
     - Toast the bread well and grate the tomato over it.
     - Lay the sardines on top, with a squeeze of lemon and the parsley.
@@ -138,7 +138,7 @@
     rice: 30 g
     egg-whites: 50 ml
     chicken-stock: 400 ml
-    dill: 3 g
+    dill: 1 tbsp
   steps:
     - Simmer the rice and chicken in the stock for 15 minutes, then shred the chicken.
     - Whisk the egg whites to a froth with the lemon juice, and slowly add a ladle of broth.
@@ -218,7 +218,7 @@
     spinach: 80 g
     hemp: 2 tbsp
     garlic: 1 clove
-    dill: 5 g
+    dill: 2 tbsp
     olive-oil: 1 tsp
   steps:
     - Cook the garlic in the oil for a minute, then add the tomatoes and spinach.
@@ -297,7 +297,7 @@
     cucumber: 100 g
     cherry-tomatoes: 100 g
     quinoa: 35 g
-    parsley: 10 g
+    parsley: 3 tbsp
     lemon: 0.5
     olive-oil: 1 tsp
   steps:
@@ -335,7 +335,7 @@
     cucumber: 80 g
     yogurt: 150 g
     pitta: 1
-    mint: 2 g
+    mint: 2 tsp
   steps:
     - Peel and grate the cucumber, then squeeze out its water.
     - Stir it into the yogurt with the mint, and scoop up with strips of warm pitta.

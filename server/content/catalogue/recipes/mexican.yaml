@@ -10,7 +10,7 @@
     black-beans: 120 g
     corn-tortilla: 2
     salsa: 3 tbsp
-    coriander: 3 g
+    coriander: 1 tbsp
     rapeseed-oil: 0.5 tsp
   steps:
     - Heat the beans with a splash of water and mash them roughly.
@@ -128,7 +128,7 @@
     rice: 20 g
     lime: 0.25
     chicken-stock: 400 ml
-    coriander: 3 g
+    coriander: 1 tbsp
   steps:
     - Poach the chicken with the rice in the stock for 12 minutes.
     - Add the diced courgette and corn and cook for 5 more.

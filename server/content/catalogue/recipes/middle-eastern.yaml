@@ -27,7 +27,7 @@
   art: plate-eggs
   ingredients:
     egg: 2
-    dill: 3 g
+    dill: 1 tbsp
     yogurt: 170 g
     rice-cakes: 2
     paprika: 0.25 tsp
@@ -165,7 +165,7 @@
   art: bowl-red
   ingredients:
     carrot: 1
-    mint: 3 g
+    mint: 1 tbsp
     red-lentils: 75 g
     yeast: 2 tbsp
     tomato-puree: 1 tbsp
@@ -184,7 +184,7 @@
   minutes: 25
   art: bowl-cream
   ingredients:
-    mint: 3 g
+    mint: 1 tbsp
     yogurt: 220 g
     chickpeas: 70 g
     rice: 20 g
@@ -243,7 +243,7 @@
   art: grain-bowl
   ingredients:
     broad-beans: 200 g
-    dill: 8 g
+    dill: 3 tbsp
     quinoa: 35 g
     yeast: 2 tbsp
     hemp: 1 tbsp

@@ -10,7 +10,7 @@
     ginger: 2 tsp
     rice: 40 g
     fish-sauce: 1 tsp
-    coriander: 3 g
+    coriander: 1 tbsp
     water: 450 ml
   steps:
     - Boil the rice in the water with shreds of ginger for 15 minutes.
@@ -48,7 +48,7 @@
     lettuce: 80 g
     rice: 45 g
     red-onion: 0.25
-    mint: 8 g
+    mint: 3 tbsp
     fish-sauce: 2 tsp
     chilli-flakes: 0.5 tsp
   steps:
@@ -65,7 +65,7 @@
   art: stir-fry
   ingredients:
     turkey-mince: 150 g
-    basil: 10 g
+    basil: 3 tbsp
     green-beans: 120 g
     rice: 50 g
     chilli: 1
@@ -145,7 +145,7 @@
   course: main
   tags: [standard, full]
   minutes: 20
-  art: oden
+  art: plate-tofu
   ingredients:
     peanut-butter: 2 tsp
     cucumber: 120 g
@@ -173,7 +173,7 @@
     cucumber: 100 g
     cherry-tomatoes: 80 g
     cashews: 10 g
-    mint: 5 g
+    mint: 2 tbsp
     fish-sauce: 2 tsp
     chilli: 0.5
   steps:
@@ -232,7 +232,7 @@
     cooked-chicken: 60 g
     mango: 60 g
     lettuce: 40 g
-    mint: 2 g
+    mint: 2 tsp
   steps:
     - Thaw and dice the mango, and shred the chicken finely.
     - Mix with the mint and spoon into the softest lettuce leaves.

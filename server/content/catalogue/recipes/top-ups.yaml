@@ -84,7 +84,7 @@
   art: glass-green
   ingredients:
     peaches: 120 g
-    mint: 3 g
+    mint: 1 tbsp
     pea-protein: 40 g
     water: 300 ml
   steps:

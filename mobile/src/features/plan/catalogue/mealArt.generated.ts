@@ -56,7 +56,6 @@ export const MEAL_ART: Readonly<Record<string, number>> = {
   'lime': require('../../../../assets/meal-art/lime.webp'),
   'mango': require('../../../../assets/meal-art/mango.webp'),
   'mousse': require('../../../../assets/meal-art/mousse.webp'),
-  'oden': require('../../../../assets/meal-art/oden.webp'),
   'onion': require('../../../../assets/meal-art/onion.webp'),
   'oyster': require('../../../../assets/meal-art/oyster.webp'),
   'pancakes': require('../../../../assets/meal-art/pancakes.webp'),
