@@ -1,6 +1,7 @@
 import {
   createSave,
   DAY_MS,
+  HOUR_MS,
   INJECTION_SITES,
   type Medication,
   type RecordWrite,
@@ -42,6 +43,15 @@ function createCourse(
   ];
 }
 
+const TABLETS: Partial<Medication> = {
+  productId: 'rybelsus',
+  name: 'Rybelsus',
+  ingredient: 'semaglutide',
+  route: 'tablet',
+  frequency: 'daily',
+  halfLifeHours: 168,
+};
+
 const STATES: Record<string, RecordWrite[]> = {
   'no-doses': createCourse([], 0),
   'one-dose': createCourse([2.5], 2),
@@ -52,16 +62,17 @@ const STATES: Record<string, RecordWrite[]> = {
       buildDoseLog({ takenAtMs: MORNING_MS, scheduledDate: '2027-01-04', site: 'arm_left' }),
     ),
   ],
+  repeated: [
+    ...createCourse([5, 5, 5], 2),
+    createSave('doseLog', buildDoseLog({ takenAtMs: MORNING_MS - 2 * DAY_MS + HOUR_MS })),
+  ],
   missed: createCourse([2.5, 2.5, 5, 5, 5], 16),
   stopped: createCourse([5, 5, 5, 5, 5], 16, { endDate: '2026-12-27' }),
-  tablets: createCourse([...Array(30).fill(3), ...Array(16).fill(7)], 1, {
-    productId: 'rybelsus',
-    name: 'Rybelsus',
-    ingredient: 'semaglutide',
-    route: 'tablet',
-    frequency: 'daily',
-    halfLifeHours: 168,
-  }),
+  tablets: createCourse([...Array(30).fill(3), ...Array(16).fill(7)], 1, TABLETS),
+  'switched-to-tablets': [
+    ...createCourse([5, 5, 5], 2, { endDate: '2027-01-06' }),
+    ...createCourse([], 0, { ...TABLETS, id: 'tablets', initialDoseMg: 3, createdAtMs: 1 }),
+  ],
   switched: [
     ...createCourse([0.5, 0.5, 1, 1, 1], 16, {
       id: 'ozempic',
@@ -77,6 +88,12 @@ const STATES: Record<string, RecordWrite[]> = {
 
 function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name }).last().click();
+}
+
+async function tapPlotAbove(page: Page, pillTestId: string): Promise<void> {
+  const box = await page.getByTestId(pillTestId).boundingBox();
+  if (!box) throw new Error(`The pill ${pillTestId} has no bounding box`);
+  await page.mouse.click(box.x + box.width / 2, box.y - 60);
 }
 
 for (const [name, records] of Object.entries(STATES)) {
@@ -98,6 +115,8 @@ test('dose chart', async ({ page, openApp }) => {
   await page.getByRole('checkbox', { name: 'Protein' }).click();
   await page.getByTestId('level-plot').click({ position: { x: 135, y: 80 } });
   await captureScreen(page, 'dose-overlays');
+  await tapPlotAbove(page, 'dose-2026-12-28');
+  await captureScreen(page, 'dose-selected');
   await page.getByRole('checkbox', { name: 'Protein' }).click();
   await page.getByRole('checkbox', { name: 'With absorption' }).click();
   await page.getByRole('radio', { name: 'All' }).click();
@@ -108,6 +127,25 @@ test('dose chart', async ({ page, openApp }) => {
   await captureScreen(page, 'dose-panned');
   await pressButton(page, 'How this is estimated');
   await captureScreen(page, 'dose-estimate');
+});
+
+test('dose details', async ({ page, openApp }) => {
+  await openApp({
+    path: '/dose',
+    history: 'demo',
+    records: createCourse([], 0, {
+      ...TABLETS,
+      id: 'previous',
+      startDate: '2026-06-01',
+      endDate: '2026-09-01',
+    }),
+    now: NOW,
+  });
+  await page.getByText('Your prescriber’s steps').evaluate((element) => element.scrollIntoView());
+  await captureScreen(page, 'dose-details', { height: 1400 });
+  await pressButton(page, 'How this is estimated');
+  await page.getByRole('button', { name: 'Save half-life' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'dose-half-life');
 });
 
 test('dose logging', async ({ page, openApp }) => {
@@ -142,7 +180,9 @@ test('dose set-up', async ({ page, openApp }) => {
     .first()
     .click();
   await pressButton(page, 'Continue');
-  await captureScreen(page, 'dose-switch', { height: 1050 });
+  await page.getByRole('radio', { name: '0.25 mg' }).click();
+  await page.getByRole('radio', { name: 'Friday' }).click();
+  await captureScreen(page, 'dose-switch', { height: 1250 });
 });
 
 test('earlier doses', async ({ page, openApp }) => {
@@ -163,6 +203,8 @@ test('dose questions', async ({ page, openApp }) => {
   const records = [...createCourse([5, 5, 5], 9), createSave('titrationStep', step)];
   await openApp({ records, now: '2027-01-09T12:00Z' });
   await pressButton(page, 'Log dose');
+  await pressButton(page, 'Save dose');
+  await captureScreen(page, 'dose-refused');
   await page.getByRole('radio', { name: '7.5 mg' }).click();
   await captureScreen(page, 'dose-step-choice');
   await pressButton(page, 'Save dose');

@@ -4,6 +4,7 @@ export * from './doseTiming';
 export * from './earlierDoses';
 export * from './medicines';
 export * from './schedule';
+export * from './scheduleChange';
 export * from './scheduleMatch';
 export * from './sites';
 export * from './titrationTimeline';

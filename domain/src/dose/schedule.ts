@@ -39,7 +39,7 @@ export function findScheduledDateFrom(schedule: Schedule, date: LocalDate): Loca
   return addDaysToDate(date, (schedule.shotWeekday - getWeekday(date) + 7) % 7);
 }
 
-function getLaterDate(first: LocalDate, second: LocalDate): LocalDate {
+export function getLaterDate(first: LocalDate, second: LocalDate): LocalDate {
   return first > second ? first : second;
 }
 

@@ -54,10 +54,24 @@ describe('a weekly Monday schedule', () => {
     expect(matchDoseAt('2027-01-05T09:00', medication, [previousDose]).duplicateOf).toBeNull();
   });
 
-  it('leaves next Monday due after a first log on Tuesday', () => {
+  it('is not late for a Monday before the schedule started', () => {
     const newMedication = buildMedication({ scheduleStartDate: '2027-01-12' });
 
-    expect(matchDoseAt('2027-01-12T10:00', newMedication).scheduledDate).toBe('2027-01-11');
+    expect(matchDoseAt('2027-01-12T10:00', newMedication).scheduledDate).toBe('2027-01-12');
+  });
+
+  it('asks nothing about a dose back-dated to weeks before the schedule started', () => {
+    const newMedication = buildMedication({ scheduleStartDate: '2027-01-12' });
+
+    const match = matchDoseAt('2026-12-19T10:00', newMedication);
+
+    expect(match).toMatchObject({ scheduledDate: '2026-12-19', alternativeDate: null });
+  });
+
+  it('fills the first Monday with a dose from the day before the schedule started', () => {
+    const newMedication = buildMedication({ scheduleStartDate: '2027-01-10' });
+
+    expect(matchDoseAt('2027-01-09T10:00', newMedication).scheduledDate).toBe('2027-01-11');
   });
 
   it('fills the first Monday, without a question, with a first log on Saturday', () => {

@@ -1,3 +1,4 @@
+import type { DoseLog } from '../records';
 import {
   addDaysToDate,
   DAY_MS,
@@ -23,6 +24,14 @@ export interface ScheduleMatch<Dose> {
   alternativeDate: LocalDate | null;
   /** The existing log that the new one appears to repeat; the member confirms. */
   duplicateOf: Dose | null;
+}
+
+/** True when `dose`, on `schedule`, appears to repeat `other`, which may be of another medication. */
+export function isRepeatedDose(schedule: Schedule, dose: DoseLog, other: DoseLog): boolean {
+  if (schedule.frequency !== 'daily') return Math.abs(dose.takenAtMs - other.takenAtMs) < DAY_MS;
+  return dose.medicationId === other.medicationId
+    ? dose.scheduledDate === other.scheduledDate
+    : dose.localDate === other.localDate;
 }
 
 /** Returns the scheduled dates on either side of `atMs`. */
@@ -74,11 +83,15 @@ export function matchDoseToSchedule<Dose extends ScheduledDoseLog>(
   const untilNextMs = getInstantMs(nextDate, schedule.doseTime, timeZone) - takenAtMs;
   const isNearerNext = untilNextMs < sincePreviousMs;
 
-  // The previous date was never due, so the log is not late for it. A weekly log that is nearer to
-  // that date still fills it: filling the next one would leave a gap of up to 13 days.
-  const isFirstInterval =
-    previousDate < schedule.scheduleStartDate && localDate >= schedule.scheduleStartDate;
-  if (isFirstInterval && (isDaily || isNearerNext)) return createMatch(nextDate);
+  if (previousDate < schedule.scheduleStartDate) {
+    // The previous date was never due, so the log is not late for it. A weekly log fills the first
+    // due date only when that is nearer: otherwise it would leave a gap of up to 13 days.
+    if (isDaily && localDate >= schedule.scheduleStartDate) return createMatch(nextDate);
+    if (!isDaily && !findDoseFor(previousDate))
+      return createMatch(
+        isNearerNext && nextDate >= schedule.scheduleStartDate ? nextDate : localDate,
+      );
+  }
   if (findDoseFor(previousDate)) {
     const isRepeat =
       isDaily && (localDate === previousDate || sincePreviousMs < DAILY_TOLERANCE_MS);

@@ -8,7 +8,7 @@ export interface TimelineStep {
   progress: number;
 }
 
-/** Orders one medication's `steps` by date and places `today` among them. */
+/** Orders one medication's `steps` by date and gives each its state on `today`. */
 export function buildTitrationTimeline(
   steps: readonly TitrationStep[],
   today: LocalDate,

@@ -1,7 +1,9 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
+import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { createThemedStyles } from '../theme';
 import { RADIUS, SPACING } from '../tokens';
@@ -19,6 +21,8 @@ interface ChartReadoutProps {
   detail?: string | null;
   /** Shown while `title` is null. */
   hint: string;
+  /** Opens the record under the cursor. Screen readers need their own way to do that. */
+  onPress?: () => void;
 }
 
 /** The lane above a plot, with a pill that follows the cursor. */
@@ -28,6 +32,7 @@ export function ChartReadout({
   title,
   detail,
   hint,
+  onPress,
 }: ChartReadoutProps): ReactNode {
   const styles = useStyles();
   const pillWidth = useSharedValue(0);
@@ -38,7 +43,13 @@ export function ChartReadout({
     };
   });
   return (
-    <View testID="chart-readout" style={styles.lane}>
+    <Pressable
+      testID="chart-readout"
+      accessible={false}
+      tabIndex={-1}
+      onPress={onPress}
+      style={({ pressed }) => [styles.lane, pressed && onPress && styles.pressed]}
+    >
       {title === null ? (
         <Text
           variant="caption"
@@ -53,37 +64,45 @@ export function ChartReadout({
           onLayout={({ nativeEvent }) => pillWidth.set(nativeEvent.layout.width)}
           style={[styles.pill, pillStyle]}
         >
-          <Text
-            variant="captionStrong"
-            color="onInverse"
-            isTabular
-            isCentered
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-          >
-            {title}
-          </Text>
-          {detail ? (
+          <View style={styles.lines}>
             <Text
-              variant="label"
+              variant="captionStrong"
               color="onInverse"
+              isTabular
               isCentered
               numberOfLines={1}
               maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
-              {detail}
+              {title}
             </Text>
-          ) : null}
+            {detail ? (
+              <Text
+                variant="label"
+                color="onInverse"
+                isCentered
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+              >
+                {detail}
+              </Text>
+            ) : null}
+          </View>
+          {onPress && <Icon icon={ChevronRight} color="onInverse" size={16} />}
         </Animated.View>
       )}
-    </View>
+    </Pressable>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   lane: { height: LANE_HEIGHT, alignItems: 'flex-start', justifyContent: 'flex-end' },
   hint: { marginVertical: 'auto' },
+  pressed: { opacity: 0.8 },
+  lines: { flexShrink: 1 },
   pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
     maxWidth: '100%',
     paddingHorizontal: SPACING.md,
     paddingVertical: 5,

@@ -17,7 +17,7 @@ import {
 } from '@/design';
 import { useNowMs, useTimeZone, useToday } from '@/services/clock';
 
-import { formatDaysSinceShot, formatMedicineLine } from './doseText';
+import { formatLastDose, formatMedicineLine } from './doseText';
 import { WeekLevelLine } from './level/WeekLevelLine';
 import { useDoseState, type DoseState } from './queries';
 
@@ -44,7 +44,7 @@ function HeroContent({ history, summary }: DoseState): ReactNode {
   const model = buildLevelModel(history, useNowMs(), useTimeZone());
   const level = readCurrentLevel(model);
   const countdown = formatCountdown(summary, useToday());
-  const badge = formatDaysSinceShot(summary);
+  const badge = formatLastDose(summary, history.medications);
   const medicineLine = formatMedicineLine(summary);
   const levelName =
     level?.medication.id === summary.medication.id ? 'level' : `${level?.medication.name} level`;
@@ -111,6 +111,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   headline: { paddingRight: SIZE.touchTarget + SPACING.xs },
   narrowHeadline: { fontSize: 23, lineHeight: 30 },
   badge: {
+    flexShrink: 1,
     paddingHorizontal: SPACING.md,
     paddingVertical: 5,
     borderRadius: RADIUS.pill,

@@ -4,6 +4,7 @@ import {
   formatRelativeDate,
   getDoseNoun,
   getWeekday,
+  isRepeatedDose,
   listEarlierDoses,
   WEEKDAY_NAMES,
 } from '@evenweek/domain';
@@ -11,6 +12,7 @@ import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import CopyCheck from 'lucide-react-native/icons/copy-check';
 import Pause from 'lucide-react-native/icons/pause';
 import type { ReactNode } from 'react';
 
@@ -19,13 +21,15 @@ import { useStore } from '@/db/store';
 import { Button, Notice } from '@/design';
 import { useToday } from '@/services/clock';
 
-import { moveShotDay } from './doseActions';
-import { formatOnDate } from './doseText';
+import { deleteDose, moveShotDay } from './doseActions';
+import { formatDoseMoment, formatOnDate } from './doseText';
 import { filterByMedication, type DoseState } from './queries';
 import { resumeMedication } from './schedule/medicationActions';
 
 /** The id of the dose for which the member kept their shot day. */
 const KEPT_SHOT_DAY_DOSE_ID: LocalValue<string> = { key: 'keptShotDayDoseId', defaultValue: '' };
+/** The id of the dose that the member confirmed is not a second log of the previous one. */
+const KEPT_REPEATED_DOSE_ID: LocalValue<string> = { key: 'keptRepeatedDoseId', defaultValue: '' };
 /** The id of the medication whose earlier doses the member declined to add. */
 const DECLINED_EARLIER_DOSES_ID: LocalValue<string> = {
   key: 'declinedEarlierDosesId',
@@ -60,6 +64,38 @@ export function ScheduleStatusNotice({ summary: { medication, nextDose } }: Dose
       title={`Due since ${formatRelativeDate(nextDose.date, today)}`}
       message={`The estimate leaves this ${getDoseNoun(medication.route)} out until you log it. If you missed it, your prescriber or pharmacist can tell you what to do.`}
     />
+  );
+}
+
+/** Two devices that are offline can each log the same dose, and neither can ask for confirmation. */
+export function RepeatedDoseNotice({ history, summary: { medication } }: DoseState): ReactNode {
+  const store = useStore();
+  const today = useToday();
+  const keptDoseId = useLocalValue(KEPT_REPEATED_DOSE_ID);
+  const [dose, previousDose] = filterByMedication(history.doses, medication.id);
+  if (!dose || !previousDose || !isRepeatedDose(medication, dose, previousDose)) return null;
+  if (keptDoseId === undefined || keptDoseId === dose.id) return null;
+  const noun = getDoseNoun(medication.route);
+  return (
+    <Notice
+      tone="full"
+      icon={CopyCheck}
+      title={`Same ${noun} logged twice?`}
+      message={`One is logged ${formatDoseMoment(previousDose, today)} and another ${formatDoseMoment(dose, today)}. Your estimate counts both. If you did take two, contact your prescriber or pharmacist now.`}
+    >
+      <Button
+        isCompact
+        variant="outline"
+        label="Delete the second"
+        onPress={() => deleteDose(store, dose)}
+      />
+      <Button
+        isCompact
+        variant="plain"
+        label="Keep both"
+        onPress={() => writeLocalValue(store, KEPT_REPEATED_DOSE_ID, dose.id)}
+      />
+    </Notice>
   );
 }
 

@@ -3,7 +3,8 @@ import { buildDoseLog, buildMedication, buildSymptomLog } from '@evenweek/domain
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { readDoseHistory } from './queries';
-import { renderApp, type MemberOptions, type TestUser } from '../../../test/renderApp';
+import { pressButton } from '../../../test/pressButton';
+import { renderApp, type MemberOptions } from '../../../test/renderApp';
 
 const MONDAY_MS = Date.parse('2027-01-11T09:00Z');
 const CHART_WIDTH = 326;
@@ -27,10 +28,6 @@ async function renderDoseScreen(options: MemberOptions = {}) {
     nativeEvent: { layout: { width: CHART_WIDTH } },
   });
   return app;
-}
-
-async function pressButton(user: TestUser, name: string | RegExp): Promise<void> {
-  await user.press(await screen.findByRole('button', { name }));
 }
 
 describe('the level chart', () => {
@@ -64,6 +61,18 @@ describe('the level chart', () => {
     ).toBeOnTheScreen();
   });
 
+  it('says that the period has no symptoms when the only one is before it', async () => {
+    const symptom = buildSymptomLog({ atMs: MONDAY_MS - 40 * DAY_MS });
+    const { user } = await renderDoseScreen({
+      records: [...createCourse(12), createSave('symptomLog', symptom)],
+    });
+
+    await user.press(screen.getByRole('checkbox', { name: 'Symptoms' }));
+
+    await screen.findByTestId('symptom-dot', { includeHiddenElements: true });
+    expect(screen.getByText('No symptoms logged in this period.')).toBeOnTheScreen();
+  });
+
   it('offers no absorption view without a verified time to peak', async () => {
     await renderDoseScreen({ records: createCourse(2, { ingredient: 'other' }) });
 
@@ -79,6 +88,24 @@ describe('the level chart', () => {
     await pressButton(user, 'Save half-life');
 
     expect(await screen.findByText('50%')).toBeOnTheScreen();
+  });
+
+  it('edits the half-life of a previous medicine', async () => {
+    const previous = buildMedication({ id: 'previous', name: 'Zepbound', endDate: '2026-06-01' });
+    const { user, store } = await renderDoseScreen({
+      records: [...createCourse(2), createSave('medication', previous)],
+    });
+    await pressButton(user, /How this is estimated/);
+    await user.press(screen.getByRole('radio', { name: /^Zepbound/ }));
+    await user.clear(screen.getByLabelText('Half-life of Zepbound'));
+    await user.type(screen.getByLabelText('Half-life of Zepbound'), '100');
+
+    await pressButton(user, 'Save half-life');
+
+    expect((await readDoseHistory(store.db)).medications).toMatchObject([
+      { name: 'Mounjaro', halfLifeHours: 120 },
+      { name: 'Zepbound', halfLifeHours: 100 },
+    ]);
   });
 
   it('resets the half-life to the default', async () => {

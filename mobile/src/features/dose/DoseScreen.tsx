@@ -1,11 +1,16 @@
 import { formatCount } from '@evenweek/domain';
-import { router } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import { IconButton, ListCard, ListRow, Screen, SectionHeader } from '@/design';
 
-import { EarlierDosesNotice, ScheduleStatusNotice, ShotDayNotice } from './DoseNotices';
+import {
+  EarlierDosesNotice,
+  RepeatedDoseNotice,
+  ScheduleStatusNotice,
+  ShotDayNotice,
+} from './DoseNotices';
 import { DoseStateScreen } from './DoseStateScreen';
 import { DoseRow } from './history/DoseRow';
 import { LevelCard } from './level/LevelCard';
@@ -33,7 +38,10 @@ function DoseContent(state: DoseState): ReactNode {
         />
       }
     >
+      {/* From iOS 26 a swipe anywhere goes back by default, which would take drags from the chart. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <ScheduleStatusNotice {...state} />
+      <RepeatedDoseNotice {...state} />
       <ShotDayNotice {...state} />
       <EarlierDosesNotice {...state} />
       <LevelCard {...state} />
@@ -52,7 +60,7 @@ function DoseContent(state: DoseState): ReactNode {
         />
       </ListCard>
       <SectionHeader title={medication.name} />
-      <MedicationCard medication={medication} />
+      <MedicationCard {...state} />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Store } from '@/db/store';
 
 import { readDoseHistory } from './queries';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp, TEST_NOW, type TestUser } from '../../../test/renderApp';
 
 const NOW_MS = Date.parse(TEST_NOW);
@@ -13,10 +14,6 @@ const LAST_WEEK = createSave(
   buildDoseLog({ id: 'last', takenAtMs: NOW_MS - 7 * DAY_MS }),
 );
 const THIS_MORNING = createSave('doseLog', buildDoseLog({ id: 'today' }));
-
-async function pressButton(user: TestUser, name: string | RegExp): Promise<void> {
-  await user.press(await screen.findByRole('button', { name }));
-}
 
 async function typeAmount(user: TestUser, text: string): Promise<void> {
   await user.clear(await screen.findByLabelText('Amount'));

@@ -13,7 +13,7 @@ import {
   type Medication,
 } from '@evenweek/domain';
 
-import { formatClockTime, formatLocalTime } from '@/design';
+import { formatClockTime, formatLocalTime, type Option } from '@/design';
 
 const HALF_YEAR_DAYS = 183;
 
@@ -53,12 +53,34 @@ export function formatSchedule({
   return `${days[frequency]} at ${formatLocalTime(doseTime)}`;
 }
 
-export function formatDaysSinceShot({ medication, daysSinceShot }: DoseSummary): string {
+/** The hero's badge. Until a new medicine has a log, it names the previous one. */
+export function formatLastDose(
+  { medication, lastDose, daysSinceShot, nextDose }: DoseSummary,
+  medications: readonly Medication[],
+): string {
   const noun = getDoseNoun(medication.route);
-  if (daysSinceShot === null) return `No ${noun} logged yet`;
-  if (medication.frequency === 'daily' && daysSinceShot <= 1)
-    return daysSinceShot === 0 ? 'Taken today' : 'Taken yesterday';
-  return daysSinceShot === 0 ? `${capitalize(noun)} day` : `Day ${daysSinceShot} since ${noun}`;
+  if (!lastDose || daysSinceShot === null) return `No ${noun} logged yet`;
+  const { id, name } =
+    medications.find((entry) => entry.id === lastDose.medicationId) ?? medication;
+  if (id !== medication.id)
+    return daysSinceShot === 0 ? `${name} taken today` : `Day ${daysSinceShot} since ${name}`;
+  if (medication.frequency !== 'daily' || daysSinceShot > 1)
+    return daysSinceShot === 0 ? `${capitalize(noun)} day` : `Day ${daysSinceShot} since ${noun}`;
+  if (daysSinceShot === 1) return 'Taken yesterday';
+  // Yesterday's dose, logged after midnight, leaves today's due.
+  return nextDose?.state === 'dueToday'
+    ? `Last taken at ${formatClockTime(lastDose.takenAtMs)}`
+    : 'Taken today';
+}
+
+export function listMedicationOptions(
+  medications: readonly Medication[],
+  today: LocalDate,
+): Option<string>[] {
+  return medications.map(({ id, name, startDate }) => ({
+    value: id,
+    label: `${name}, from ${formatShortDate(startDate, today)}`,
+  }));
 }
 
 /** The medicine and its amount, then the day or time of the next dose. */

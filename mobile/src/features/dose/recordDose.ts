@@ -4,6 +4,7 @@ import {
   findCurrentMedication,
   getLocalDate,
   getNextSite,
+  isRepeatedDose,
   matchDoseToSchedule,
   type DoseHistory,
   type DoseLog,
@@ -85,23 +86,6 @@ function resolveDose(
   const unmovedDose = medicationDoses.find(
     (dose) => dose.id === id && dose.takenAtMs === takenAtMs,
   );
-  if (!unmovedDose && match.duplicateOf && !request.isDuplicateConfirmed) {
-    return { status: 'duplicate', medication, duplicateOf: match.duplicateOf };
-  }
-  if (
-    !unmovedDose &&
-    match.alternativeDate &&
-    request.canAskScheduledDate &&
-    !request.scheduledDate
-  ) {
-    return {
-      status: 'ambiguous',
-      medication,
-      lateForDate: match.scheduledDate,
-      earlyForDate: match.alternativeDate,
-    };
-  }
-
   const dose: DoseLog = {
     id,
     medicationId: medication.id,
@@ -113,11 +97,27 @@ function resolveDose(
     note: request.note ?? null,
     source: request.source,
   };
+  if (unmovedDose) return { status: 'saved', medication, dose, canMoveShotDay: false };
+
+  // After a switch, the log that this one repeats can belong to the previous medicine.
+  const duplicateOf =
+    match.duplicateOf ??
+    history.doses.find((other) => other.id !== id && isRepeatedDose(medication, dose, other));
+  if (duplicateOf && !request.isDuplicateConfirmed)
+    return { status: 'duplicate', medication, duplicateOf };
+  if (match.alternativeDate && request.canAskScheduledDate && !request.scheduledDate) {
+    return {
+      status: 'ambiguous',
+      medication,
+      lateForDate: match.scheduledDate,
+      earlyForDate: match.alternativeDate,
+    };
+  }
   return {
     status: 'saved',
     medication,
     dose,
-    canMoveShotDay: !unmovedDose && canMoveShotDay(medication, dose, otherDoses),
+    canMoveShotDay: canMoveShotDay(medication, dose, otherDoses),
   };
 }
 

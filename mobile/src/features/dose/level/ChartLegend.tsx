@@ -75,7 +75,7 @@ export function ChartLegend({
       )}
       {overlays.protein.length > 0 && (
         <LegendItem
-          label={`Daily protein, tallest ${formatNumber(findHighestProteinG(overlays.protein))} g`}
+          label={`Daily protein, up to ${formatNumber(findHighestProteinG(overlays.protein))} g`}
           stroke={colors.protein}
           strokeWidth={5}
           strokeLinecap="butt"

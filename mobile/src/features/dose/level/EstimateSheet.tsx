@@ -8,9 +8,21 @@ import {
 import { useState, type ReactNode } from 'react';
 
 import { useStore } from '@/db/store';
-import { Button, Column, Divider, NumberField, Row, Sheet, Text, type SheetProps } from '@/design';
+import {
+  Button,
+  ChoiceChips,
+  Column,
+  Divider,
+  NumberField,
+  Row,
+  Sheet,
+  Text,
+  type SheetProps,
+} from '@/design';
 import { writeWithUndo } from '@/features/undo/undo';
+import { useToday } from '@/services/clock';
 
+import { listMedicationOptions } from '../doseText';
 import { ESTIMATE_SECTIONS, formatHours } from './levelText';
 
 function HalfLifeEditor({
@@ -65,11 +77,41 @@ function HalfLifeEditor({
   );
 }
 
+interface HalfLifeSectionProps {
+  medications: readonly Medication[];
+  initialMedication: Medication;
+  onSaved: () => void;
+}
+
+function HalfLifeSection({
+  medications,
+  initialMedication,
+  onSaved,
+}: HalfLifeSectionProps): ReactNode {
+  const today = useToday();
+  const [selectedId, setSelectedId] = useState(initialMedication.id);
+  const medication = medications.find(({ id }) => id === selectedId) ?? initialMedication;
+  return (
+    <>
+      {medications.length > 1 && (
+        <ChoiceChips
+          label="Medicine"
+          options={listMedicationOptions(medications, today)}
+          value={medication.id}
+          onChange={setSelectedId}
+        />
+      )}
+      <HalfLifeEditor key={medication.id} medication={medication} onSaved={onSaved} />
+    </>
+  );
+}
+
 export function EstimateSheet({
-  medication,
+  medications,
+  initialMedication,
   isOpen,
   onClose,
-}: { medication: Medication } & Pick<SheetProps, 'isOpen' | 'onClose'>): ReactNode {
+}: Omit<HalfLifeSectionProps, 'onSaved'> & Pick<SheetProps, 'isOpen' | 'onClose'>): ReactNode {
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title="How this is estimated">
       {ESTIMATE_SECTIONS.map(({ title, text }) => (
@@ -81,7 +123,11 @@ export function EstimateSheet({
         </Column>
       ))}
       <Divider />
-      <HalfLifeEditor medication={medication} onSaved={onClose} />
+      <HalfLifeSection
+        medications={medications}
+        initialMedication={initialMedication}
+        onSaved={onClose}
+      />
     </Sheet>
   );
 }

@@ -5,6 +5,7 @@ import {
   getTimeToPeakHours,
   readCurrentLevel,
   type CurrentLevel,
+  type LocalDate,
 } from '@evenweek/domain';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactNode } from 'react';
@@ -92,9 +93,11 @@ export function LevelCard({ history, summary: { medication, nextDose } }: DoseSt
     symptoms: hasSymptoms ? logs.symptoms : [],
     protein: hasProtein ? logs.protein : [],
   };
-  const period = [startMs, endMs - 1]
-    .map((atMs) => formatShortDate(getLocalDate(atMs, timeZone), today))
-    .join(' – ');
+  const firstDate = getLocalDate(startMs, timeZone);
+  const lastDate = getLocalDate(endMs - 1, timeZone);
+  const period = `${formatShortDate(firstDate, today)} – ${formatShortDate(lastDate, today)}`;
+  const isInPeriod = ({ localDate }: { localDate: LocalDate }): boolean =>
+    localDate >= firstDate && localDate <= lastDate;
   const canShowAbsorption = model.series.some(
     (series) => getTimeToPeakHours(series.medication) !== null,
   );
@@ -111,8 +114,8 @@ export function LevelCard({ history, summary: { medication, nextDose } }: DoseSt
   return (
     <Card style={styles.card}>
       <Column>
-        <Row style={styles.header}>
-          <Column isFlexible style={styles.caption}>
+        <Row gap="xxs" style={styles.header}>
+          <Column style={styles.caption}>
             <Text variant="caption" color="textMuted">
               {level && model.series.length > 1 ? level.medication.name : 'Medicine'} level now
             </Text>
@@ -188,18 +191,19 @@ export function LevelCard({ history, summary: { medication, nextDose } }: DoseSt
         </>
       )}
       {model.series.length > 0 && <ChartLegend model={model} overlays={overlays} />}
-      {hasSymptoms && logs.symptoms.length === 0 && (
+      {hasSymptoms && !logs.symptoms.some(isInPeriod) && (
         <Text variant="label" color="textMuted">
           No symptoms logged in this period.
         </Text>
       )}
-      {hasProtein && logs.protein.length === 0 && (
+      {hasProtein && !logs.protein.some(isInPeriod) && (
         <Text variant="label" color="textMuted">
           No meals logged in this period.
         </Text>
       )}
       <EstimateSheet
-        medication={level?.medication ?? medication}
+        medications={history.medications}
+        initialMedication={level?.medication ?? medication}
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
       />
@@ -209,8 +213,9 @@ export function LevelCard({ history, summary: { medication, nextDose } }: DoseSt
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs },
-  header: { marginTop: -SPACING.sm },
-  caption: { paddingVertical: SPACING.sm },
+  // Large text moves the badge above the caption, which stays next to its figure.
+  header: { marginTop: -SPACING.sm, flexWrap: 'wrap-reverse' },
+  caption: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.sm },
   estimate: { minHeight: SIZE.touchTarget, justifyContent: 'center' },
   figure: { alignItems: 'baseline', marginTop: -SPACING.md, pointerEvents: 'none' },
   empty: { marginTop: -SPACING.xs },

@@ -80,6 +80,15 @@ describe('LevelChart', () => {
     expect(screen.getByText('Nausea · 82 g protein', HIDDEN)).toBeOnTheScreen();
   });
 
+  it('moves the cursor to a dose that is tapped just before its peak', async () => {
+    await renderChart();
+
+    fireGestureHandler(getByGestureTestId('chart-tap'), [{ x: 207 }]);
+    await advanceFrames();
+
+    expect(screen.getByText('Mon 4 Jan · 100% · shot day', HIDDEN)).toBeOnTheScreen();
+  });
+
   it('says that a future dose is only scheduled', async () => {
     await renderChart();
 
@@ -111,10 +120,12 @@ describe('LevelChart', () => {
   it('lets a screen reader step to the previous day', async () => {
     await renderChart();
 
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'decrement' },
     });
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: 'Sun 10 Jan, 43%, day 6' });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
+      text: 'Sun 10 Jan, 43%, day 6',
+    });
   });
 });

@@ -18,7 +18,7 @@ import {
   type ChartLayer,
 } from './chartGeometry';
 import type { ChartWindow } from './chartWindow';
-import { layoutDosePills, listDoseMarkers } from './doseMarkers';
+import { findNearestMarker, layoutDosePills, listDoseMarkers } from './doseMarkers';
 import { LevelAxis } from './LevelAxis';
 import { LevelDayStepper } from './LevelDayStepper';
 import { LevelPlot } from './LevelPlot';
@@ -29,6 +29,10 @@ import { useChartPan } from './useChartPan';
 const GRID_LEVELS = [0, 0.5, 1];
 /** Lets the now marker overhang the end of the plot. */
 const PLOT_OVERHANG = 5;
+/** A cursor this close to a dose reads the dose's own moment, which a whole pixel would step over. */
+const CURSOR_SNAP_DISTANCE = 1;
+/** A tap on the plot this close to a dose moves the cursor to it. */
+const TAP_SNAP_DISTANCE = 10;
 
 interface PannedLayerProps {
   layer: ChartLayer;
@@ -107,7 +111,10 @@ export function LevelChart({
 
   const getAtMs = (x: number): number => {
     'worklet';
-    return startMs + Math.min(Math.round(x) / pixelsPerMs, spanMs - 1);
+    const atMs = startMs + Math.min(Math.round(x) / pixelsPerMs, spanMs - 1);
+    const snapMs = CURSOR_SNAP_DISTANCE / pixelsPerMs;
+    const doseMs = doseTimesMs[findLastIndexAtMost(doseTimesMs, atMs + snapMs)];
+    return doseMs !== undefined && doseMs >= atMs - snapMs ? doseMs : atMs;
   };
   const getCursorY = (x: number): number => {
     'worklet';
@@ -116,18 +123,25 @@ export function LevelChart({
     return getLevelY(series ? getRelativeLevel(series, atMs) : 0);
   };
 
+  function selectMoment({ x }: { x: number }): void {
+    const offsetX = layer.getX(startMs);
+    const marker = findNearestMarker(markers, offsetX + x, TAP_SNAP_DISTANCE);
+    cursorX.set(clamp(marker ? marker.x - offsetX : x, 0, plotWidth));
+  }
+
+  function openTappedPill({ x }: { x: number }): void {
+    const offsetX = layer.getX(visibleEndMs.get() - spanMs);
+    const doseId = findNearestMarker(pills, offsetX + x, SIZE.touchTarget / 2)?.dose.id;
+    if (doseId) openDose(doseId);
+  }
+
   const plotTap = Gesture.Tap()
+    .withTestId('chart-tap')
     .runOnJS(true)
-    .onEnd(({ x }) => cursorX.set(clamp(x, 0, plotWidth)));
+    .onEnd((event) => selectMoment(event));
   const axisTap = Gesture.Tap()
     .runOnJS(true)
-    .onEnd(({ x }) => {
-      const tappedX = layer.getX(visibleEndMs.get() - spanMs) + x;
-      const getDistance = (pill: { x: number }): number => Math.abs(pill.x - tappedX);
-      const [pill] = [...pills].sort((first, second) => getDistance(first) - getDistance(second));
-      if (pill?.dose.id && getDistance(pill) <= Math.max(pill.width, SIZE.touchTarget) / 2)
-        openDose(pill.dose.id);
-    });
+    .onEnd((event) => openTappedPill(event));
 
   return (
     <LevelDayStepper summary={summary} source={source} chartWindow={chartWindow}>

@@ -48,7 +48,8 @@ export function LevelDayStepper({
   return (
     <View
       accessible
-      role="slider"
+      // iOS derives no adjustable trait from role="slider", so VoiceOver could not step.
+      accessibilityRole="adjustable"
       aria-label={summary}
       accessibilityHint="Adjust to step through the days. Activate on a logged dose to open it."
       aria-valuemin={0}

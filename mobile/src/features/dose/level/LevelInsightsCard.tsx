@@ -36,7 +36,9 @@ export function LevelInsightsCard({ history, summary }: DoseState): ReactNode {
   const { symptoms } = useChartLogs(addDaysToDate(today, -PATTERN_DAY_COUNT), today);
   const phase = getLevelPhase(model, summary);
   if (!phase) return null;
-  const lowPoint = phase === 'fading' ? null : findLevelLowPoint(model);
+  // The projection omits an overdue dose, and a low point based on that would read as advice to skip it.
+  const hasLowPoint = phase !== 'fading' && summary.nextDose?.state !== 'overdue';
+  const lowPoint = hasLowPoint ? findLevelLowPoint(model) : null;
   const nausea = findNauseaWindow(
     filterByMedication(history.doses, medication.id),
     symptoms,

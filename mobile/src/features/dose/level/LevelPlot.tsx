@@ -26,7 +26,7 @@ const LABEL_PROPS = {
   fontSize: TEXT_STYLES.label.fontSize,
 };
 const NOW_LABEL_HALF_WIDTH = 13;
-/** With less room than this for each dose, a full-width line would fill the teeth of the curve. */
+/** With less room than this for each dose, a full-width line would hide the dips between doses. */
 const DENSE_DOSE_SPACING = 10;
 
 function SeriesCurve({

@@ -7,6 +7,7 @@ import { playHaptic } from '@/design';
 import { ChartReadout } from '@/design/charts/ChartReadout';
 import { useCursorValue, type CursorX } from '@/design/charts/useChartDrag';
 
+import { openDose } from '../doseActions';
 import { describeMoment, type ReadingSource } from './levelReading';
 
 interface LevelReadoutProps {
@@ -37,12 +38,14 @@ export function LevelReadout({
     },
   );
   const reading = atMs === null ? null : describeMoment(source, atMs);
+  const doseId = reading?.doseId;
   return (
     <ChartReadout
       cursorX={cursorX}
       chartWidth={chartWidth}
       title={reading?.title ?? null}
       detail={reading?.detail}
+      onPress={doseId ? () => openDose(doseId) : undefined}
       hint={source.model.currentSeries ? 'Drag to read · slide the dates to scroll' : ''}
     />
   );

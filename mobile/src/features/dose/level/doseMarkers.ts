@@ -35,6 +35,18 @@ export function listDoseMarkers(
     });
 }
 
+/** Returns the marker nearest to `x`, or undefined if none is within `maximumDistance`. */
+export function findNearestMarker(
+  markers: readonly DoseMarker[],
+  x: number,
+  maximumDistance: number,
+): DoseMarker | undefined {
+  const getDistance = (marker: DoseMarker): number => Math.abs(marker.x - x);
+  return markers
+    .filter((marker) => getDistance(marker) <= maximumDistance)
+    .sort((first, second) => getDistance(first) - getDistance(second))[0];
+}
+
 function selectPills(
   markers: readonly DoseMarker[],
   formatLabel: (doseMg: number) => string,

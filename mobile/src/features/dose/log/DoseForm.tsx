@@ -7,7 +7,6 @@ import {
   MAX_NOTE_LENGTH,
   parseNumber,
   RANGES,
-  SITE_LABELS,
   validateDoseTime,
   type DoseLog,
   type InjectionSite,
@@ -18,7 +17,6 @@ import { randomUUID } from 'expo-crypto';
 import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useStore } from '@/db/store';
 import {
@@ -29,10 +27,10 @@ import {
   Column,
   ConfirmSheet,
   DateField,
+  FieldError,
   IconButton,
   Notice,
   playHaptic,
-  Row,
   Screen,
   Text,
   TextField,
@@ -45,14 +43,11 @@ import { getCurrentMoment, useNowMs, useTimeZone, useToday } from '@/services/cl
 import { useServices } from '@/services/services';
 
 import { deleteDose } from '../doseActions';
-import { formatOnDate, formatShortDate } from '../doseText';
+import { formatOnDate, listMedicationOptions } from '../doseText';
 import type { DoseState } from '../queries';
 import type { DoseRequest } from '../recordDose';
+import { SitePicker } from '../sites/SitePicker';
 import { useDoseSubmission } from './useDoseSubmission';
-import { BodyDiagram } from '../sites/BodyDiagram';
-import { listRecentSites } from '../sites/recentSites';
-
-const DIAGRAM_WIDTH = 232;
 
 /** The fields that the member has changed. The others follow the log being edited, or the clock. */
 interface DoseEdits {
@@ -94,8 +89,8 @@ export function DoseForm({
   const time = edits.time ?? getLocalTime(editedDose?.takenAtMs ?? clockMs, timeZone);
   const site = edits.site ?? (editedDose ? editedDose.site : summary.nextSite);
   const note = edits.note ?? editedDose?.note ?? '';
-  const recentSites = listRecentSites(
-    history.doses.filter(({ takenAtMs }) => takenAtMs < (editedDose?.takenAtMs ?? Infinity)),
+  const previousDoses = history.doses.filter(
+    ({ takenAtMs }) => takenAtMs < (editedDose?.takenAtMs ?? Infinity),
   );
 
   function applyEdit(edit: DoseEdits): void {
@@ -129,8 +124,8 @@ export function DoseForm({
       site,
       note: note.trim() || null,
     };
-    const message =
-      amount.value === defaultMg ? null : getHighDoseQuestion(medication, amount.value);
+    const isAmountUnchanged = amount.value === defaultMg && !edits.medicationId;
+    const message = isAmountUnchanged ? null : getHighDoseQuestion(medication, amount.value);
     if (message) setHighAmount({ request, message });
     else await submitDose(request);
   }
@@ -158,7 +153,17 @@ export function DoseForm({
           />
         )
       }
-      footer={<Button label="Save dose" onPress={saveDose} />}
+      footer={
+        <Column gap="sm">
+          {/* The refused field may be scrolled out of view. */}
+          {(errors.amount ?? errors.time) && (
+            <FieldError
+              message={`Not saved. Check the ${errors.amount ? 'amount' : 'date and time'}.`}
+            />
+          )}
+          <Button label="Save dose" onPress={saveDose} />
+        </Column>
+      }
     >
       {differingStep && (
         <Notice
@@ -186,10 +191,7 @@ export function DoseForm({
         {history.medications.length > 1 ? (
           <ChoiceChips
             label="Medicine"
-            options={history.medications.map(({ id, name, startDate }) => ({
-              value: id,
-              label: `${name}, from ${formatShortDate(startDate, today)}`,
-            }))}
+            options={listMedicationOptions(history.medications, today)}
             value={medication.id}
             onChange={(id) => applyEdit({ medicationId: id })}
           />
@@ -221,26 +223,11 @@ export function DoseForm({
         />
       </Card>
       {medication.route === 'injection' && (
-        <Card>
-          <Row isSpaced isWrapping>
-            <Text variant="captionStrong">Injection site</Text>
-            <Text variant="bodyStrong" color="primary">
-              {site ? SITE_LABELS[site] : 'Not recorded'}
-            </Text>
-          </Row>
-          <Column style={styles.diagram}>
-            <BodyDiagram
-              width={DIAGRAM_WIDTH}
-              highlightedSite={site}
-              recentSites={recentSites.map((recent) => recent.site)}
-              onSelect={(value) => applyEdit({ site: value })}
-            />
-          </Column>
-          <Text variant="caption" color="textMuted" isCentered>
-            Tap a site, as you’d see it in a mirror.
-            {recentSites.length > 0 && '\nNumber 1 is the one you used last.'}
-          </Text>
-        </Card>
+        <SitePicker
+          site={site}
+          previousDoses={previousDoses}
+          onChange={(value) => applyEdit({ site: value })}
+        />
       )}
       <Card>
         <TextField
@@ -266,5 +253,3 @@ export function DoseForm({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ diagram: { alignItems: 'center' } });

@@ -2,7 +2,7 @@ import { formatDose, getDoseNoun, SITE_LABELS } from '@evenweek/domain';
 import { useState, type ReactNode } from 'react';
 
 import { useStore, type Store } from '@/db/store';
-import { showToast, type ToastAction } from '@/design';
+import { hideToast, showToast, type ToastAction } from '@/design';
 import { showUndoToast } from '@/features/undo/undo';
 import { useServices } from '@/services/services';
 
@@ -51,11 +51,10 @@ export function useDoseSubmission(onSaved?: () => void): DoseSubmission {
       { ...request, canAskScheduledDate: true },
       locale.getTimeZone(),
     );
-    setPending(
-      result.status === 'duplicate' || result.status === 'ambiguous'
-        ? { request, question: result }
-        : null,
-    );
+    const isQuestion = result.status === 'duplicate' || result.status === 'ambiguous';
+    // The previous log's toast would cover the question.
+    if (isQuestion) hideToast();
+    setPending(isQuestion ? { request, question: result } : null);
     if (result.status === 'noMedication')
       showToast({ message: 'Add your medicine before you log a dose.' });
     if (result.status !== 'saved') return;

@@ -1,4 +1,4 @@
-import { getDoseNoun, type Medication } from '@evenweek/domain';
+import { getDoseNoun } from '@evenweek/domain';
 import { router } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -10,16 +10,22 @@ import { Button, Column, ListCard, ListRow, Sheet, Text } from '@/design';
 import { useToday } from '@/services/clock';
 
 import { formatSchedule } from '../doseText';
-import { pauseMedication, stopMedication } from './medicationActions';
+import type { DoseState } from '../queries';
+import { pauseMedication, stopMedications } from './medicationActions';
 
-export function MedicationCard({ medication }: { medication: Medication }): ReactNode {
+export function MedicationCard({ history, summary: { medication } }: DoseState): ReactNode {
   const store = useStore();
   const today = useToday();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isPaused = medication.pausedDate !== null;
 
-  async function suspendSchedule(action: typeof pauseMedication): Promise<void> {
-    await action(store, medication, today);
+  async function pauseSchedule(): Promise<void> {
+    await pauseMedication(store, medication, today);
+    setIsSheetOpen(false);
+  }
+
+  async function stopSchedule(): Promise<void> {
+    await stopMedications(store, history.medications, today);
     setIsSheetOpen(false);
   }
 
@@ -57,14 +63,8 @@ export function MedicationCard({ medication }: { medication: Medication }): Reac
           You can resume here at any time. Talk to your prescriber before you stop or restart.
         </Text>
         <Column gap="sm">
-          {!isPaused && (
-            <Button label="Pause for now" onPress={() => suspendSchedule(pauseMedication)} />
-          )}
-          <Button
-            label="I’ve stopped"
-            variant="outline"
-            onPress={() => suspendSchedule(stopMedication)}
-          />
+          {!isPaused && <Button label="Pause for now" onPress={pauseSchedule} />}
+          <Button label="I’ve stopped" variant="outline" onPress={stopSchedule} />
         </Column>
       </Sheet>
     </>

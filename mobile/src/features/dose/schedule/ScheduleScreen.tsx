@@ -1,20 +1,15 @@
 import {
-  countDaysBetween,
+  changeSchedule,
   createSave,
-  formatCount,
-  formatLocalDate,
-  getDoseNoun,
-  getNextDose,
-  type DoseLog,
+  getDefaultScheduleStart,
+  hasDifferentDays,
   type LocalDate,
-  type Medication,
-  type NextDose,
+  type ScheduleChange,
 } from '@evenweek/domain';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState, type ReactNode } from 'react';
 
 import { useStore } from '@/db/store';
-import { Button, Card, DateField, Notice, Screen, useDiscardGuard } from '@/design';
+import { Button, Card, DateField, Screen, useDiscardGuard } from '@/design';
 import { useParsedForm } from '@/features/forms/useParsedForm';
 import {
   convertScheduleToValues,
@@ -23,56 +18,34 @@ import {
 } from '@/features/medication/medicineForm';
 import { ScheduleFields } from '@/features/medication/ScheduleFields';
 import { writeWithUndo } from '@/features/undo/undo';
-import { useNowMs, useTimeZone, useToday } from '@/services/clock';
+import { useToday } from '@/services/clock';
 
 import { DoseStateScreen } from '../DoseStateScreen';
 import { filterByMedication, type DoseState } from '../queries';
+import { NextDoseNotice } from './NextDoseNotice';
 
 const TITLE = 'Schedule';
-
-function hasDifferentDays(medication: Medication, schedule: ScheduleSettings): boolean {
-  if (schedule.frequency !== medication.frequency) return true;
-  if (schedule.frequency === 'weekly') return schedule.shotWeekday !== medication.shotWeekday;
-  return schedule.frequency === 'interval' && schedule.intervalDays !== medication.intervalDays;
-}
-
-function describeGap(nextDose: NextDose, lastDose: DoseLog | undefined): string {
-  if (!lastDose) return 'Your countdown and reminders will follow it.';
-  const gap = formatCount(countDaysBetween(lastDose.localDate, nextDose.date), 'day');
-  return `That’s ${gap} after your last one. Your prescriber or pharmacist can tell you how far apart doses should be.`;
-}
 
 function ScheduleContent({ history, summary: { medication } }: DoseState): ReactNode {
   const store = useStore();
   const today = useToday();
-  const nowMs = useNowMs();
-  const timeZone = useTimeZone();
   const form = useParsedForm(convertScheduleToValues(medication), parseSchedule);
-  const [startDate, setStartDate] = useState<LocalDate>(
-    medication.scheduleStartDate > today ? medication.scheduleStartDate : today,
-  );
+  const [chosenStartDate, setChosenStartDate] = useState<LocalDate | null>(null);
   const { discardSheet, closeScreen } = useDiscardGuard(form.isDirty);
   const doses = filterByMedication(history.doses, medication.id);
 
-  /** New days restart the schedule, and the last dose stops filling a date of the old one. A new time changes nothing else. */
-  function applySchedule(schedule: ScheduleSettings): {
-    medication: Medication;
-    lastDoses: DoseLog[];
-  } {
-    if (!hasDifferentDays(medication, schedule))
-      return { medication: { ...medication, ...schedule }, lastDoses: doses.slice(0, 1) };
-    const lastDoses = doses
-      .slice(0, 1)
-      .map((dose) =>
-        dose.scheduledDate > dose.localDate ? { ...dose, scheduledDate: dose.localDate } : dose,
-      );
-    return { medication: { ...medication, ...schedule, scheduleStartDate: startDate }, lastDoses };
+  function getStartDate(schedule: ScheduleSettings): LocalDate {
+    return chosenStartDate ?? getDefaultScheduleStart(medication, schedule, doses[0], today);
+  }
+
+  function applySchedule(schedule: ScheduleSettings): ScheduleChange {
+    return changeSchedule(medication, doses, schedule, getStartDate(schedule));
   }
 
   async function saveSchedule(schedule: ScheduleSettings): Promise<void> {
     const change = applySchedule(schedule);
-    const doseWrites = change.lastDoses
-      .filter((dose) => !doses.includes(dose))
+    const doseWrites = change.doses
+      .filter((dose, index) => dose !== doses[index])
       .map((dose) => createSave('doseLog', dose));
     await writeWithUndo(
       store,
@@ -83,8 +56,6 @@ function ScheduleContent({ history, summary: { medication } }: DoseState): React
   }
 
   const parsed = parseSchedule(form.values);
-  const preview = parsed.isValid ? applySchedule(parsed.value) : null;
-  const nextDose = preview && getNextDose(preview.medication, preview.lastDoses, nowMs, timeZone);
   return (
     <Screen
       title={TITLE}
@@ -95,19 +66,13 @@ function ScheduleContent({ history, summary: { medication } }: DoseState): React
         {parsed.isValid && hasDifferentDays(medication, parsed.value) && (
           <DateField
             label="New schedule starts"
-            value={startDate}
+            value={getStartDate(parsed.value)}
             minimumDate={today}
-            onChange={setStartDate}
+            onChange={setChosenStartDate}
           />
         )}
       </Card>
-      {nextDose && (
-        <Notice
-          icon={CalendarClock}
-          title={`Next ${getDoseNoun(medication.route)}: ${formatLocalDate(nextDose.date, 'EEEE d MMM')}`}
-          message={describeGap(nextDose, doses[0])}
-        />
-      )}
+      {parsed.isValid && <NextDoseNotice {...applySchedule(parsed.value)} />}
       {discardSheet}
     </Screen>
   );

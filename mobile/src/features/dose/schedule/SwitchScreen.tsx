@@ -27,17 +27,24 @@ import {
 } from '@/features/medication/medicineForm';
 import { ScheduleFields } from '@/features/medication/ScheduleFields';
 import { writeWithUndo } from '@/features/undo/undo';
-import { getCurrentMoment, useToday } from '@/services/clock';
+import { getCurrentMoment, useNowMs, useToday } from '@/services/clock';
 import { useServices } from '@/services/services';
 
 import { useDoseState } from '../queries';
-import { createSwitchWrites, parseRegimen, type Regimen } from './switchForm';
+import { NextDoseNotice } from './NextDoseNotice';
+import {
+  createSwitchedMedication,
+  createSwitchWrites,
+  parseRegimen,
+  type Regimen,
+} from './switchForm';
 
 /** Two steps: the medicine, then its amount and schedule. */
 export function SwitchScreen(): ReactNode {
   const store = useStore();
   const { locale } = useServices();
   const today = useToday();
+  const nowMs = useNowMs();
   const state = useDoseState();
   const [id] = useState(randomUUID);
   const medicineForm = useParsedForm(EMPTY_MEDICINE_VALUES, parseMedicine);
@@ -85,6 +92,7 @@ export function SwitchScreen(): ReactNode {
       </Screen>
     );
   }
+  const parsed = parseRegimen(values);
   return (
     <Screen
       key="regimen"
@@ -113,7 +121,13 @@ export function SwitchScreen(): ReactNode {
       <Card>
         <ScheduleFields form={regimenForm} route={medicine.route} />
       </Card>
-      {state && (
+      {parsed.isValid && (
+        <NextDoseNotice
+          medication={createSwitchedMedication({ id, medicine, ...parsed.value, nowMs }, today)}
+          doses={state?.history.doses ?? []}
+        />
+      )}
+      {state?.summary.medication.endDate === null && (
         <Notice
           message={`Your ${state.summary.medication.name} schedule ends. Its doses stay in your history and on your chart.`}
         />

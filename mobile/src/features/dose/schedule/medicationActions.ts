@@ -1,4 +1,10 @@
-import { createSave, type LocalDate, type Medication } from '@evenweek/domain';
+import {
+  createSave,
+  getLaterDate,
+  type LocalDate,
+  type Medication,
+  type RecordWrite,
+} from '@evenweek/domain';
 
 import type { Store } from '@/db/store';
 import { writeWithUndo } from '@/features/undo/undo';
@@ -15,16 +21,22 @@ export function pauseMedication(
   );
 }
 
-export function stopMedication(
+/** Ends every active medication. There can be several after two devices each recorded a switch. */
+export function createEndWrites(
+  medications: readonly Medication[],
+  endDate: LocalDate,
+): RecordWrite[] {
+  return medications
+    .filter((medication) => medication.endDate === null)
+    .map((medication) => createSave('medication', { ...medication, endDate }));
+}
+
+export function stopMedications(
   store: Store,
-  medication: Medication,
+  medications: readonly Medication[],
   today: LocalDate,
 ): Promise<void> {
-  return writeWithUndo(
-    store,
-    [createSave('medication', { ...medication, endDate: today })],
-    `${medication.name} marked as stopped`,
-  );
+  return writeWithUndo(store, createEndWrites(medications, today), 'Marked as stopped');
 }
 
 /** The schedule restarts today, so that the doses of the break do not become overdue. */
@@ -33,8 +45,7 @@ export function resumeMedication(
   medication: Medication,
   today: LocalDate,
 ): Promise<void> {
-  const scheduleStartDate =
-    medication.scheduleStartDate > today ? medication.scheduleStartDate : today;
+  const scheduleStartDate = getLaterDate(medication.scheduleStartDate, today);
   return writeWithUndo(
     store,
     [

@@ -1,5 +1,6 @@
 import {
   createSave,
+  getLaterDate,
   parseNumber,
   RANGES,
   type LocalDate,
@@ -10,6 +11,8 @@ import {
 import { getErrorMessage, getErrors, type FormResult } from '@/features/forms/formResult';
 import { createMedication, type MedicationSetup } from '@/features/medication/createMedication';
 import { parseSchedule, type ScheduleValues } from '@/features/medication/medicineForm';
+
+import { createEndWrites } from './medicationActions';
 
 export interface RegimenValues extends ScheduleValues {
   amount: string;
@@ -28,21 +31,19 @@ export function parseRegimen(values: RegimenValues): FormResult<RegimenValues, R
   };
 }
 
-/** Ends every active medication and starts the new one. Nothing before `today` becomes due. */
+/** Nothing before `today` becomes due, even when the start is back-dated. */
+export function createSwitchedMedication(setup: MedicationSetup, today: LocalDate): Medication {
+  return { ...createMedication(setup), scheduleStartDate: getLaterDate(setup.startDate, today) };
+}
+
+/** Ends every active medication and starts the new one. */
 export function createSwitchWrites(
   medications: readonly Medication[],
   setup: MedicationSetup,
   today: LocalDate,
 ): RecordWrite[] {
-  const isBackDated = setup.startDate < today;
-  const endDate = isBackDated ? setup.startDate : today;
   return [
-    ...medications
-      .filter((medication) => medication.endDate === null)
-      .map((medication) => createSave('medication', { ...medication, endDate })),
-    createSave('medication', {
-      ...createMedication(setup),
-      scheduleStartDate: isBackDated ? today : setup.startDate,
-    }),
+    ...createEndWrites(medications, setup.startDate < today ? setup.startDate : today),
+    createSave('medication', createSwitchedMedication(setup, today)),
   ];
 }

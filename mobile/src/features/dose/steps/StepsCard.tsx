@@ -2,7 +2,7 @@ import { buildTitrationTimeline, clamp, formatDose } from '@evenweek/domain';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import {
   Column,
@@ -20,12 +20,15 @@ import { filterByMedication, type DoseState } from '../queries';
 import { formatStepDate, STEPS_EXPLANATION } from './stepText';
 
 const VISIBLE_STEP_COUNT = 3;
+/** At the default text size. Larger text wraps the steps. */
+const MIN_STEP_WIDTH = 76;
 const TITLE = 'Your prescriber’s steps';
 
 /** The current step between its neighbours. It opens the full timeline. */
 export function StepsCard({ history, summary }: DoseState): ReactNode {
   const styles = useStyles();
   const today = useToday();
+  const { fontScale } = useWindowDimensions();
   const timeline = buildTitrationTimeline(
     filterByMedication(history.titrationSteps, summary.medication.id),
     today,
@@ -57,9 +60,12 @@ export function StepsCard({ history, summary }: DoseState): ReactNode {
           {STEPS_EXPLANATION}
         </Text>
       ) : (
-        <Row gap="xs" style={styles.steps}>
+        <Row gap="xs" isWrapping style={styles.steps}>
           {visibleSteps.map((entry) => (
-            <Column key={entry.step.id} isFlexible>
+            <Column
+              key={entry.step.id}
+              style={[styles.step, { flexBasis: MIN_STEP_WIDTH * fontScale }]}
+            >
               <View style={styles.track}>
                 <View style={[styles.fill, { width: `${entry.progress * 100}%` }]} />
               </View>
@@ -78,7 +84,8 @@ export function StepsCard({ history, summary }: DoseState): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  steps: { alignItems: 'flex-start' },
+  steps: { alignItems: 'flex-start', rowGap: SPACING.md },
+  step: { flexGrow: 1 },
   track: {
     height: 6,
     marginBottom: SPACING.sm,
