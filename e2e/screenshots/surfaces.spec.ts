@@ -51,3 +51,16 @@ test('the assistant’s link', async ({ page, openApp }) => {
   await expect(page.getByRole('button', { name: 'Log 5 mg' })).toBeVisible();
   await captureScreen(page, 'assistant-dose');
 });
+
+test('the assistant’s link after a recent dose', async ({ page, openApp }) => {
+  const recentDose = createSave('doseLog', buildDoseLog({ takenAtMs: NOW_MS - HOUR_MS }));
+  await openApp({ path: '/assistant', now: NOW, records: [recentDose] });
+  await expect(page.getByRole('button', { name: 'Review dose' })).toBeVisible();
+  await captureScreen(page, 'assistant-dose-review');
+});
+
+test('the confirmation screen without a waiting dose', async ({ page, openApp }) => {
+  await openApp({ path: '/confirm-dose', now: NOW, records: [LAST_DOSE] });
+  await expect(page.getByText('Nothing to confirm')).toBeVisible();
+  await captureScreen(page, 'confirm-dose-empty');
+});

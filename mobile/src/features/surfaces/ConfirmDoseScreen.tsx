@@ -37,7 +37,6 @@ function PendingDoseForm(state: DoseState): ReactNode {
         {...state}
         title={TITLE}
         dose={dose}
-        discardLabel="Don’t log it"
         onLogged={() => void closeDose(dose).catch(showUnexpectedError)}
         onDiscard={() => discardDose(dose)}
       />

@@ -32,7 +32,6 @@ import { describeDoubt, describeTapMoment, describeTapSource } from './externalD
 interface ExternalDoseFormProps extends DoseState {
   title: string;
   dose: ExternalDose;
-  discardLabel: string;
   onLogged: () => void;
   onDiscard: () => unknown;
 }
@@ -43,7 +42,6 @@ export function ExternalDoseForm({
   dose,
   history,
   summary,
-  discardLabel,
   onLogged,
   onDiscard,
 }: ExternalDoseFormProps): ReactNode {
@@ -86,7 +84,7 @@ export function ExternalDoseForm({
         label={doubt?.type === 'duplicate' ? `${logLabel} anyway` : logLabel}
         onPress={() => logDose(false)}
       />
-      <Button label={discardLabel} variant="soft" onPress={onDiscard} />
+      <Button label="Don’t log it" variant="soft" onPress={onDiscard} />
     </>
   );
 

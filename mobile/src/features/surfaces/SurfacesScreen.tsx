@@ -42,7 +42,7 @@ function GuideCard({ icon, tone, title, steps }: SurfaceGuide): ReactNode {
       {steps.map((step, index) => (
         <Row key={step} gap="md" style={styles.step}>
           <View style={styles.stepNumber}>
-            <Text variant="captionStrong" color="textMuted">
+            <Text variant="captionStrong" color="textMuted" maxFontSizeMultiplier={1.3}>
               {index + 1}
             </Text>
           </View>

@@ -1,7 +1,7 @@
 import type { SurfaceEntry } from '@evenweek/domain';
 import { LinearGradient } from 'expo-linear-gradient';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import {
@@ -19,6 +19,11 @@ import { WIDGET_PALETTE } from '@/services/surfaces/widgetStyle';
 
 export const WIDGET_PREVIEW_HEIGHT = 164;
 
+/** The preview is a picture with a fixed layout, so its text does not scale. */
+function PreviewText(props: ComponentProps<typeof Text>): ReactNode {
+  return <Text maxFontSizeMultiplier={1} {...props} />;
+}
+
 /** A picture of the wide widget with the member's own figures. */
 export function WidgetPreview({ entry }: { entry: SurfaceEntry }): ReactNode {
   const styles = useStyles();
@@ -32,24 +37,24 @@ export function WidgetPreview({ entry }: { entry: SurfaceEntry }): ReactNode {
       style={styles.widget}
     >
       <Column gap="xxs">
-        <Text variant="heading" color="onHero">
+        <PreviewText variant="heading" color="onHero">
           {entry.headline}
-        </Text>
-        <Text variant="caption" color="onHeroMuted">
+        </PreviewText>
+        <PreviewText variant="caption" color="onHeroMuted">
           {entry.detail}
-        </Text>
+        </PreviewText>
         {entry.site ? (
-          <Text variant="caption" color="onHeroMuted">
+          <PreviewText variant="caption" color="onHeroMuted">
             Next site: {entry.site}
-          </Text>
+          </PreviewText>
         ) : null}
       </Column>
       <Row gap="lg">
         {entry.protein ? (
           <Column gap="xs" isFlexible>
-            <Text variant="caption" color="onHeroMuted">
+            <PreviewText variant="caption" color="onHeroMuted">
               {entry.protein}
-            </Text>
+            </PreviewText>
             <View style={styles.track}>
               <View style={[styles.fill, { width: `${100 * entry.proteinFraction}%` }]} />
             </View>
@@ -57,9 +62,9 @@ export function WidgetPreview({ entry }: { entry: SurfaceEntry }): ReactNode {
         ) : null}
         {entry.buttonLabel ? (
           <View style={styles.button}>
-            <Text variant="bodyStrong" color="onHeroInverse">
+            <PreviewText variant="bodyStrong" color="onHeroInverse">
               {entry.buttonLabel}
-            </Text>
+            </PreviewText>
           </View>
         ) : null}
         {entry.isLogged && <Icon icon={CircleCheck} color="onHero" size={32} />}

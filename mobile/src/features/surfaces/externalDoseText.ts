@@ -2,6 +2,7 @@ import {
   formatDose,
   getLocalDate,
   type DoseDoubt,
+  type DoseOffer,
   type ExternalDose,
   type ExternalDoseSource,
   type LocalDate,
@@ -33,7 +34,7 @@ export function describeTapSource({ source }: ExternalDose): string {
   return `From ${SOURCE_NAMES[source]}`;
 }
 
-export function describeDoubt(dose: ExternalDose, doubt: DoseDoubt, today: LocalDate): string {
+export function describeDoubt(dose: DoseOffer, doubt: DoseDoubt, today: LocalDate): string {
   switch (doubt.type) {
     case 'duplicate':
       return `You already logged ${formatDose(doubt.duplicateOf.doseMg)} ${formatDoseMoment(doubt.duplicateOf, today)}. Was this another dose?`;

@@ -21,7 +21,7 @@ export const SURFACE_GUIDES: Record<Surfaces['platform'], readonly SurfaceGuide[
       steps: [
         'Touch and hold an empty part of your Home Screen.',
         'Tap Edit, then Add Widget, and search for Evenweek.',
-        'Choose a size. The wider one shows your protein too.',
+        'Choose a size, then tap Add Widget.',
       ],
     },
     {
@@ -52,7 +52,7 @@ export const SURFACE_GUIDES: Record<Surfaces['platform'], readonly SurfaceGuide[
       steps: [
         'Touch and hold an empty part of your home screen.',
         'Tap Widgets and find Evenweek.',
-        'Drag it into place. Make it wide to see your protein too.',
+        'Drag it into place, and resize it if you like.',
       ],
     },
     {

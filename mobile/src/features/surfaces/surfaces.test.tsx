@@ -259,4 +259,25 @@ describe('in the app', () => {
       expect(await readDoses()).toMatchObject([{ doseMg: 5, source: 'voice' }]),
     );
   });
+
+  test('the assistant’s dose and a widget tap moments earlier are one dose', async () => {
+    const { services, buildTap, submit, readDoses } = await setUp();
+    await submit(buildTap({ takenAtMs: NOW_MS - 30_000 }));
+    const user = await launchApp(services, '/assistant');
+
+    await user.press(await screen.findByRole('button', { name: 'Review dose' }));
+
+    expect(await screen.findByText('We already have this dose.')).toBeOnTheScreen();
+    expect(await readDoses()).toHaveLength(1);
+  });
+
+  test('a duplicate from the assistant waits for confirmation', async () => {
+    const { services, readPendingDoses } = await setUp([EARLIER_DOSE]);
+    const user = await launchApp(services, '/assistant');
+
+    await user.press(await screen.findByRole('button', { name: 'Review dose' }));
+
+    expect(await screen.findByRole('button', { name: 'Log 5 mg anyway' })).toBeOnTheScreen();
+    expect(await readPendingDoses()).toMatchObject([{ source: 'voice' }]);
+  });
 });

@@ -3,22 +3,16 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { useStore } from '@/db/store';
-import { showToast } from '@/design';
 import { useAccount, useSessionManager } from '@/features/account/sessionManager';
-import { openDose } from '@/features/dose/doseActions';
 import { useServices } from '@/services/services';
 
-import { describeLoggedDose } from './externalDoseText';
 import { SNAPSHOT_TOPICS } from './readSurfaceSnapshot';
+import { showLoggedDoseToast } from './showLoggedDoseToast';
 import { createSurfaceSync } from './surfaceSync';
 
 function announceLoggedDoses(doses: readonly ExternalDose[]): void {
   const dose = doses.at(-1);
-  if (dose)
-    showToast({
-      message: describeLoggedDose(dose),
-      actions: [{ label: 'Edit', onPress: () => openDose(dose.id) }],
-    });
+  if (dose) showLoggedDoseToast(dose);
 }
 
 /** Logs the taps that the surfaces have queued, and refreshes the surfaces after every change. Mount it once. */

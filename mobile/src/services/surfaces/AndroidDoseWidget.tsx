@@ -108,6 +108,7 @@ function DoseWidget({
   offer,
   isWide,
 }: PartProps & { offer?: DoseOffer; isWide: boolean }): ReactElement {
+  const detailLineCount = !isWide && entry.buttonLabel ? 1 : 2;
   return (
     <FlexWidget
       clickAction="OPEN_APP"
@@ -115,8 +116,7 @@ function DoseWidget({
       style={{
         width: 'match_parent',
         height: 'match_parent',
-        justifyContent: 'space-between',
-        padding: SPACING.lg,
+        padding: isWide ? SPACING.lg : SPACING.md,
         borderRadius: RADIUS.lg,
         backgroundGradient: {
           from: colors.gradientStart,
@@ -125,14 +125,16 @@ function DoseWidget({
         },
       }}
     >
-      <FlexWidget style={{ flexGap: SPACING.xxs }}>
+      {/* The text takes the height that the button leaves, so large text never hides the button. */}
+      <FlexWidget style={{ flex: 1, height: 0, flexGap: SPACING.xxs }}>
         <TextWidget
           text={entry.headline}
           maxLines={2}
-          style={{ fontFamily: FONTS.extraBold, fontSize: isWide ? 22 : 17, color: colors.text }}
+          style={{ fontFamily: FONTS.extraBold, fontSize: isWide ? 22 : 15, color: colors.text }}
         />
-        <Caption text={entry.detail} colors={colors} maxLines={2} />
+        <Caption text={entry.detail} colors={colors} maxLines={detailLineCount} />
         {entry.site ? <Caption text={`Next site: ${entry.site}`} colors={colors} /> : null}
+        {!isWide && entry.protein ? <Caption text={entry.protein} colors={colors} /> : null}
       </FlexWidget>
       <FlexWidget style={{ flexDirection: 'row', width: 'match_parent', alignItems: 'center' }}>
         {isWide && entry.protein ? <ProteinBar entry={entry} colors={colors} /> : null}

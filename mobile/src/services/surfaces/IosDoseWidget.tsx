@@ -46,6 +46,9 @@ export function IosDoseWidget(props: IosWidgetProps, environment: WidgetEnvironm
   const status = tapEntry ? tapEntry.receipt : entry;
   const canLog = offer !== undefined && entry.buttonLabel !== '' && tapEntry !== entry;
   const isWide = environment.widgetFamily !== 'systemSmall';
+  const hasProtein = entry.protein !== '';
+  // The small widget is about 126 points high inside its margins: four single lines and the button.
+  const textLineLimit = !isWide && canLog ? 1 : 2;
   const captionStyle = [
     font({ size: 12, weight: 'medium', design: 'rounded' }),
     foregroundStyle(colors.textMuted),
@@ -90,9 +93,10 @@ export function IosDoseWidget(props: IosWidgetProps, environment: WidgetEnvironm
   const checkMark = <Image systemName="checkmark.circle.fill" size={30} color={colors.text} />;
   const restingMark = entry.isLogged || tapEntry ? checkMark : <Spacer minLength={0} />;
   const action = canLog ? button : restingMark;
-  const protein = (
+  const proteinText = <Text modifiers={captionStyle.concat(lineLimit(1))}>{entry.protein}</Text>;
+  const proteinBar = (
     <VStack alignment="leading" spacing={4}>
-      <Text modifiers={captionStyle.concat(lineLimit(1))}>{entry.protein}</Text>
+      {proteinText}
       <ProgressView value={entry.proteinFraction} modifiers={[tint(colors.protein)]} />
     </VStack>
   );
@@ -109,21 +113,22 @@ export function IosDoseWidget(props: IosWidgetProps, environment: WidgetEnvironm
         modifiers={[
           font({ size: isWide ? 24 : 18, weight: 'heavy', design: 'rounded' }),
           foregroundStyle(colors.text),
-          lineLimit(2),
-          minimumScaleFactor(0.7),
+          lineLimit(textLineLimit),
+          minimumScaleFactor(0.6),
         ]}
       >
         {status.headline}
       </Text>
-      <Text modifiers={captionStyle.concat(lineLimit(2))}>{status.detail}</Text>
+      <Text modifiers={captionStyle.concat(lineLimit(textLineLimit))}>{status.detail}</Text>
       {entry.site !== '' && !tapEntry ? (
         <Text modifiers={captionStyle.concat(lineLimit(1))}>{`Next site: ${entry.site}`}</Text>
       ) : null}
+      {hasProtein && !isWide ? proteinText : null}
       <Spacer minLength={0} />
       <HStack alignment="bottom" spacing={isWide ? 16 : 0}>
-        {isWide && entry.protein !== '' ? protein : null}
+        {hasProtein && isWide ? proteinBar : null}
         {action}
-        {isWide && entry.protein !== '' ? null : <Spacer minLength={0} />}
+        {hasProtein && isWide ? null : <Spacer minLength={0} />}
       </HStack>
     </VStack>
   );

@@ -59,7 +59,7 @@ function listTexts(nodes: WidgetNode[]): unknown[] {
 beforeEach(() => jest.useFakeTimers({ now: MONDAY_MS }));
 
 describe('iOS', () => {
-  function setUp() {
+  function setUp(widgetFamily = 'systemMedium') {
     const storage = {
       props: {} as IosWidgetProps,
       doses: new Map<string, string>(),
@@ -90,10 +90,7 @@ describe('iOS', () => {
         _jsx: createNode,
         _jsxs: createNode,
       });
-      return listNodes(
-        render(storage.props, { widgetFamily: 'systemMedium' }),
-        ({ props }) => props.children,
-      );
+      return listNodes(render(storage.props, { widgetFamily }), ({ props }) => props.children);
     }
 
     function tapButton(): void {
@@ -107,19 +104,22 @@ describe('iOS', () => {
     return { storage, surfaces, tapButton, renderTexts: () => listTexts(renderNodes()) };
   }
 
-  test('the widget shows the countdown, site, protein and amount', async () => {
-    const { surfaces, renderTexts } = setUp();
+  test.each(['systemSmall', 'systemMedium'])(
+    '%s shows the countdown, site, protein and amount',
+    async (family) => {
+      const { surfaces, renderTexts } = setUp(family);
 
-    await surfaces.publishSnapshot(SNAPSHOT);
+      await surfaces.publishSnapshot(SNAPSHOT);
 
-    expect(renderTexts()).toEqual([
-      'Shot due today',
-      'Mounjaro 5 mg',
-      'Next site: Abdomen, right',
-      '45 of 90 g protein',
-      'Log 5 mg',
-    ]);
-  });
+      expect(renderTexts()).toEqual([
+        'Shot due today',
+        'Mounjaro 5 mg',
+        'Next site: Abdomen, right',
+        '45 of 90 g protein',
+        'Log 5 mg',
+      ]);
+    },
+  );
 
   test('the widget renders before the app has published anything', () => {
     expect(setUp().renderTexts()).toEqual(['Evenweek']);
@@ -183,7 +183,11 @@ describe('iOS', () => {
 });
 
 describe('Android', () => {
-  async function runTask(snapshot: SurfaceSnapshot, event: Partial<WidgetTaskHandlerProps> = {}) {
+  async function runTask(
+    snapshot: SurfaceSnapshot,
+    event: Partial<WidgetTaskHandlerProps> = {},
+    width = 320,
+  ) {
     const taps: (ExternalDose | null)[] = [];
     const renderWidget = jest.fn();
     const screenInfo = { screenHeightDp: 844, screenWidthDp: 390, density: 3, densityDpi: 480 };
@@ -193,7 +197,7 @@ describe('Android', () => {
     });
     await handleTask({
       widgetAction: 'WIDGET_UPDATE',
-      widgetInfo: { widgetName: 'DoseWidget', widgetId: 1, width: 320, height: 160, screenInfo },
+      widgetInfo: { widgetName: 'DoseWidget', widgetId: 1, width, height: 160, screenInfo },
       renderWidget,
       ...event,
     });
@@ -204,18 +208,24 @@ describe('Android', () => {
     return { taps, nodes, button: nodes.find(({ props }) => props.clickActionData) };
   }
 
-  test('an update shows the countdown, site, protein and amount, and logs nothing', async () => {
-    const { taps, nodes } = await runTask(SNAPSHOT);
-
-    expect([...new Set(listTexts(nodes))]).toEqual([
-      'Shot due today',
-      'Mounjaro 5 mg',
-      'Next site: Abdomen, right',
-      '45 of 90 g protein',
-      'Log 5 mg',
-    ]);
-    expect(taps).toEqual([null]);
+  test('an update logs nothing', async () => {
+    expect((await runTask(SNAPSHOT)).taps).toEqual([null]);
   });
+
+  test.each([160, 320])(
+    'a widget %i dp wide shows the countdown, site, protein and amount',
+    async (width) => {
+      const { nodes } = await runTask(SNAPSHOT, {}, width);
+
+      expect([...new Set(listTexts(nodes))]).toEqual([
+        'Shot due today',
+        'Mounjaro 5 mg',
+        'Next site: Abdomen, right',
+        '45 of 90 g protein',
+        'Log 5 mg',
+      ]);
+    },
+  );
 
   test('the button submits the amount and account that it showed', async () => {
     const { button } = await runTask(SNAPSHOT);
