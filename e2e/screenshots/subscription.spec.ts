@@ -15,6 +15,10 @@ test('the paywall and the subscription screen', async ({ page, openApp }) => {
   await page.evaluate('fakeBilling.isAvailable = true');
   await press('Try again');
   await captureScreen(page, 'paywall');
+  await page.getByRole('radio', { name: /Monthly/ }).click();
+  // Tall enough to show the whole paywall with large text.
+  await captureScreen(page, 'paywall-monthly', { height: 2200 });
+  await page.getByRole('radio', { name: /Yearly/ }).click();
   await press('Restore');
   await captureScreen(page, 'paywall-nothing-to-restore');
 

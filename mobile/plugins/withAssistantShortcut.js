@@ -13,14 +13,19 @@ const METADATA_NAME = 'android.app.shortcuts';
 const CAPABILITY_NAME = 'actions.intent.OPEN_APP_FEATURE';
 const STRINGS = { log_dose_label: 'Log dose', log_dose_feature: 'log my dose' };
 
+/**
+ * `shortcut-fulfillment` makes the assistant run the shortcut's own intent, which has the link. The
+ * capability's intent is the fallback for a request that names no feature.
+ */
 function createShortcutsXml({ android, scheme }) {
   const target = `android:action="android.intent.action.VIEW" android:targetPackage="${android.package}" android:targetClass="${android.package}.MainActivity"`;
   return `<?xml version="1.0" encoding="utf-8"?>
 <shortcuts xmlns:android="http://schemas.android.com/apk/res/android">
   <capability android:name="${CAPABILITY_NAME}">
-    <intent ${target}>
-      <parameter android:name="feature" android:key="feature" />
-    </intent>
+    <shortcut-fulfillment>
+      <parameter android:name="feature" />
+    </shortcut-fulfillment>
+    <intent ${target} />
   </capability>
   <shortcut android:shortcutId="log_dose" android:icon="@mipmap/ic_launcher" android:shortcutShortLabel="@string/log_dose_label">
     <intent ${target} android:data="${scheme}://assistant" />

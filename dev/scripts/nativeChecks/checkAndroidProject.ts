@@ -28,7 +28,10 @@ export function checkAndroidSurfaces(projectDirectory: string): void {
     /android:name="android\.app\.shortcuts" android:resource="@xml\/shortcuts"/,
   );
   assert.match(manifest, /android:allowBackup="false"/);
-  assert.match(readMainFile('res/xml/shortcuts.xml'), /OPEN_APP_FEATURE.*evenweek:\/\/assistant/s);
+  assert.match(
+    readMainFile('res/xml/shortcuts.xml'),
+    /OPEN_APP_FEATURE.*<shortcut-fulfillment>.*evenweek:\/\/assistant/s,
+  );
   assert.match(readMainFile('res/values/strings.xml'), /name="log_dose_feature"/);
 }
 

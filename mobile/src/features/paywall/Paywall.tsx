@@ -45,7 +45,7 @@ function PaywallOffer({ onClose }: PaywallProps): ReactNode {
             isDisabled={runningActionType === 'restore'}
             onPress={() => startAction({ type: 'subscribe', offering })}
           />
-          <Text variant="caption" color="textMuted" isCentered maxFontSizeMultiplier={1.3}>
+          <Text variant="caption" color="textMuted" isCentered>
             {describeTerms(offering, billing.store)}
           </Text>
         </>

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -20,6 +20,8 @@ import { BenefitList } from './BenefitList';
 
 /** How far the first card reaches up into the gradient. */
 const CARD_OVERLAP = 56;
+/** With larger text, a pinned footer that shows a notice would cover the plans. */
+const MAX_PINNED_FOOTER_FONT_SCALE = 1.3;
 
 interface PaywallFrameProps {
   title: string;
@@ -39,6 +41,12 @@ export function PaywallFrame({
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isFooterPinned = useWindowDimensions().fontScale <= MAX_PINNED_FOOTER_FONT_SCALE;
+  const footerPanel = (
+    <Column gap="sm" style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}>
+      {footer}
+    </Column>
+  );
   return (
     <View style={styles.screen}>
       <LightStatusBar />
@@ -56,16 +64,17 @@ export function PaywallFrame({
           <Text role="heading" variant="title" color="onHero" maxFontSizeMultiplier={1.3}>
             {title}
           </Text>
-          <Text color="onHeroMuted">{subtitle}</Text>
+          <Text color="onHeroMuted" maxFontSizeMultiplier={1.5}>
+            {subtitle}
+          </Text>
         </LinearGradient>
         <Column gap="md" style={styles.content}>
           <BenefitList />
           {children}
         </Column>
+        {!isFooterPinned && footerPanel}
       </ScrollView>
-      <Column gap="sm" style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}>
-        {footer}
-      </Column>
+      {isFooterPinned && footerPanel}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { createStoreBilling, type NativeOffer } from '@/services/billing/storeBi
 import { describeTerms, getSavingPercent } from './offeringText';
 
 function buildPhase(price: number, period: string, cycleCount = 0) {
-  return { price, formattedPrice: `€${price}`, currencyCode: 'EUR', period, cycleCount };
+  return { price, formattedPrice: `€${price}`, period, cycleCount };
 }
 
 function buildOffer(

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@evenweek/domain';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { Schemas } from '@/api/client';
 
@@ -105,6 +105,15 @@ describe('the paywall', () => {
     await press('Restore');
 
     expect(await screen.findByText('This subscription is on another account')).toBeOnTheScreen();
+  });
+
+  test('finishes a purchase that the server has recorded for another account', async () => {
+    const { services } = await openPaywall();
+    services.setRoute(PURCHASE_ROUTE, { status: 409, data: { code: 'purchase_of_other_account' } });
+
+    await act(async () => services.billing.addPurchase(SUBSCRIPTION.productId, 'other-account'));
+
+    await waitFor(() => expect(services.billing.finishedPurchases).not.toEqual([]));
   });
 
   test('shows the prices after an unavailable store recovers', async () => {

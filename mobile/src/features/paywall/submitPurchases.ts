@@ -30,10 +30,12 @@ export async function submitPurchases(
         store: billing.store,
         purchaseToken: purchase.purchaseToken,
       });
-      await billing.finishPurchase(purchase);
     } catch (error) {
       errors.push(error);
+      // Another account's purchase is recorded too, for that account.
+      if (!hasErrorCode(error, 'purchase_of_other_account')) continue;
     }
+    await billing.finishPurchase(purchase).catch((error: unknown) => errors.push(error));
   }
   if (status && isPremiumActive(status.premiumExpiresAtMs, Date.now()))
     return { outcome: 'premium', status };

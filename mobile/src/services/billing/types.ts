@@ -9,7 +9,6 @@ export interface PricingPhase {
   price: number;
   /** In the member's currency, as the store formats it. */
   formattedPrice: string;
-  currencyCode: string;
   period: Period;
   /** How many periods an introductory phase lasts; 0 for the regular phase. */
   cycleCount: number;
