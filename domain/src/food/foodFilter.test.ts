@@ -18,6 +18,7 @@ describe('allergies', () => {
     ['lactose intolerant', 'milk'],
     ['cow’s milk', 'milk'],
     ['coeliac', 'gluten'],
+    ['seeds', 'sesame'],
   ] as const)('"%s" excludes the allergen %s', (allergy, allergen) => {
     expect(isAllowed({ allergies: [allergy] }, { allergens: [allergen] })).toBe(false);
   });
@@ -29,6 +30,7 @@ describe('allergies', () => {
     ['kiwi and strawberry', 'Strawberries'],
     ['olives', 'Olive oil'],
     ['pea', 'Pea protein powder'],
+    ['fruit', 'Raspberries'],
     ['canola', 'Rapeseed oil'],
     ['alpha-gal', 'Lean lamb leg'],
   ])('"%s" excludes the ingredient %s', (allergy, name) => {
@@ -55,6 +57,12 @@ describe('allergies', () => {
     ['zucini', 'Courgette'],
   ])('the misspelt "%s" excludes the ingredient %s', (allergy, name) => {
     expect(isAllowed({ allergies: [allergy] }, { ingredientNames: [name] })).toBe(false);
+  });
+
+  test('a water chestnut allergy allows water', () => {
+    expect(isAllowed({ allergies: ['water chestnuts'] }, { ingredientNames: ['Water'] })).toBe(
+      true,
+    );
   });
 
   test('a peanut allergy excludes lupin', () => {

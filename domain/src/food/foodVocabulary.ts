@@ -11,7 +11,7 @@ export const FILLER_WORDS = (
 /** Words that are too general to match by themselves when they are part of a typed allergy. */
 export const GENERIC_WORDS = (
   'baby black brown dried flour fruit green ground juice leaf meat oil paste powder protein red ' +
-  'sauce seed sweet tinned white whole'
+  'sauce seed sweet tinned water white whole'
 ).split(' ');
 
 /**
@@ -71,6 +71,20 @@ export const FOOD_GROUPS: Readonly<Record<string, readonly string[]>> = {
   cheese: ['feta', 'cheddar', 'mozzarella', 'parmesan', 'ricotta', 'paneer', 'halloumi', 'quark'],
   chocolate: ['cocoa'],
   citrus: ['lemon', 'lime', 'orange', 'grapefruit', 'clementine'],
+  fruit: [
+    'apple',
+    'banana',
+    'berry',
+    'citrus',
+    'date',
+    'grape',
+    'kiwi',
+    'mango',
+    'melon',
+    'pear',
+    'pineapple',
+    'stone fruit',
+  ],
   legume: ['bean', 'lentil', 'chickpea', 'pea', 'peanut', 'soya'],
   meat: ['red meat', 'poultry'],
   nightshade: ['tomato', 'potato', 'aubergine', 'pepper', 'chilli', 'paprika'],
@@ -81,6 +95,7 @@ export const FOOD_GROUPS: Readonly<Record<string, readonly string[]>> = {
   poultry: ['chicken', 'turkey', 'duck'],
   pulse: ['bean', 'lentil', 'chickpea', 'pea'],
   'red meat': ['beef', 'lamb', 'pork'],
+  seed: ['sesame', 'linseed', 'sunflower'],
   spicy: ['chilli', 'curry', 'harissa'],
   'stone fruit': ['peach', 'apricot', 'cherry', 'plum', 'prune'],
   tomato: ['passata', 'salsa', 'ketchup'],

@@ -33,7 +33,7 @@ export const RECIPE_UNITS = [
 ] as const;
 export type RecipeUnit = (typeof RECIPE_UNITS)[number];
 
-export const PURCHASE_UNITS = [
+const PURCHASE_UNITS = [
   'g',
   'piece',
   'stick',
@@ -51,7 +51,6 @@ export const PURCHASE_UNITS = [
   'tub',
   'tube',
 ] as const;
-export type PurchaseUnit = (typeof PURCHASE_UNITS)[number];
 
 /** Precedes the comma-separated names of bundled images in `imageUrl`: a dish, then ingredients. */
 export const MEAL_ART_SCHEME = 'art:';
@@ -70,7 +69,6 @@ export const catalogueIngredientSchema = z.object({
   /** The smallest amount that a shop sells. Null for an ingredient that is not bought. */
   purchase: z.object({ unit: z.enum(PURCHASE_UNITS), grams: z.number().positive() }).nullable(),
 });
-export type CatalogueIngredient = z.infer<typeof catalogueIngredientSchema>;
 
 const mealIngredientSchema = z.object({
   id: labelSchema,

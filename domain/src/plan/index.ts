@@ -10,4 +10,4 @@ export * from './planTag';
 export * from './planTypes';
 export * from './planWeek';
 export * from './portions';
-export { GENTLE_MAX_ENERGY_FRACTION, MAX_TOP_UP_KCAL } from './slotGoal';
+export { MAX_TOP_UP_KCAL } from './slotGoal';

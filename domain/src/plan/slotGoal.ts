@@ -5,7 +5,7 @@ import type { CalendarDay } from './planCalendar';
 import type { PlanTag } from './planTag';
 import type { PlanEntry, PlanInput } from './planTypes';
 
-export const GENTLE_MAX_ENERGY_FRACTION = 0.7;
+const GENTLE_MAX_ENERGY_FRACTION = 0.7;
 export const MAX_TOP_UP_KCAL = 250;
 /** A day below this fraction of the protein target is short of protein. */
 export const SUFFICIENT_PROTEIN_FRACTION = 0.9;

@@ -63,9 +63,11 @@ export function IngredientList({ entry }: { entry: PlanEntry }): ReactNode {
       />
       <ListCard>
         {scaleIngredients(entry).map(({ id, name, qty, unit }) => (
-          <Row key={id} isSpaced isWrapping accessible style={styles.ingredient}>
+          <Row key={id} gap="xxs" isWrapping accessible style={styles.ingredient}>
             <Text style={styles.ingredientName}>{name}</Text>
-            <Text variant="bodyStrong">{formatRecipeAmount(qty, unit, units)}</Text>
+            <Text variant="bodyStrong" style={styles.amount}>
+              {formatRecipeAmount(qty, unit, units)}
+            </Text>
           </Row>
         ))}
       </ListCard>
@@ -124,6 +126,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   figure: { flexGrow: 1, alignItems: 'center' },
   ingredient: { paddingVertical: 10 },
   ingredientName: { flexShrink: 1 },
+  amount: { marginLeft: 'auto' },
   step: { alignItems: 'flex-start' },
   stepNumber: {
     width: 26,
