@@ -27,7 +27,9 @@ test('Welcome and sign-in', async ({ page, openWelcome }) => {
 
 test('onboarding', async ({ page, openApp }) => {
   await openApp({ history: 'none', isPremium: false });
-  await completeOnboarding(page, (stepName) => captureScreen(page, `onboarding-${stepName}`));
+  await completeOnboarding(page, {
+    onStep: (stepName) => captureScreen(page, `onboarding-${stepName}`),
+  });
   await page.getByRole('button', { name: 'Not now' }).click();
   await expect(page.getByRole('button', { name: 'Log dose' })).toBeVisible();
   await captureScreen(page, 'today-new-member', { height: 1600 });
