@@ -1,6 +1,7 @@
 import { createSave, DAY_MS } from '@evenweek/domain';
-import { buildDoseLog } from '@evenweek/domain/test';
 import type { Locator, Page } from '@playwright/test';
+
+import { buildDoseLog } from '@evenweek/domain/test';
 
 import { expect, test } from './support/fixtures';
 import { preparePreview, pullRecords } from './support/members';

@@ -144,8 +144,7 @@ test('dose details', async ({ page, openApp }) => {
   await page.getByText('Your prescriber’s steps').evaluate((element) => element.scrollIntoView());
   await captureScreen(page, 'dose-details', { height: 1400 });
   await pressButton(page, 'How this is estimated');
-  await page.getByRole('button', { name: 'Save half-life' }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'dose-half-life');
+  await captureScreen(page, 'dose-half-life', { height: 1400 });
 });
 
 test('dose logging', async ({ page, openApp }) => {

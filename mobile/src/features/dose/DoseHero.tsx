@@ -114,7 +114,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexShrink: 1,
     paddingHorizontal: SPACING.md,
     paddingVertical: 5,
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.md,
     backgroundColor: colors.onHero,
   },
   shrinking: { flexShrink: 1 },

@@ -1,5 +1,5 @@
 import { formatCount } from '@evenweek/domain';
-import { router, Stack } from 'expo-router';
+import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
@@ -38,8 +38,6 @@ function DoseContent(state: DoseState): ReactNode {
         />
       }
     >
-      {/* From iOS 26 a swipe anywhere goes back by default, which would take drags from the chart. */}
-      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <ScheduleStatusNotice {...state} />
       <RepeatedDoseNotice {...state} />
       <ShotDayNotice {...state} />

@@ -46,8 +46,8 @@ import { deleteDose } from '../doseActions';
 import { formatOnDate, listMedicationOptions } from '../doseText';
 import type { DoseState } from '../queries';
 import type { DoseRequest } from '../recordDose';
-import { SitePicker } from '../sites/SitePicker';
 import { useDoseSubmission } from './useDoseSubmission';
+import { SitePicker } from '../sites/SitePicker';
 
 /** The fields that the member has changed. The others follow the log being edited, or the clock. */
 interface DoseEdits {

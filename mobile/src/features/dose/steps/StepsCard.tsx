@@ -84,8 +84,8 @@ export function StepsCard({ history, summary }: DoseState): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  steps: { alignItems: 'flex-start', rowGap: SPACING.md },
-  step: { flexGrow: 1 },
+  steps: { alignItems: 'flex-start', marginTop: -SPACING.sm },
+  step: { flexGrow: 1, paddingTop: SPACING.sm },
   track: {
     height: 6,
     marginBottom: SPACING.sm,
