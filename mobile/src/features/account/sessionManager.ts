@@ -65,8 +65,11 @@ export function createSessionManager(services: Services): SessionManager {
       const accountId = state.session.account.id;
       setState({ status: 'signedOut', reason });
       // The session is removed last: if the app is killed first, the next start learns of a deletion again.
-      if (reason !== 'expired') await clearDeviceData(services, accountId);
-      await writeSession(services.secureStorage, null);
+      try {
+        if (reason !== 'expired') await clearDeviceData(services, accountId);
+      } finally {
+        await writeSession(services.secureStorage, null);
+      }
     },
   };
 }

@@ -6,9 +6,11 @@ import { useSessionManager } from './sessionManager';
 export function useSignOut(): () => Promise<void> {
   const api = useApi();
   const { endSession } = useSessionManager();
-  return async () => {
-    await endSession('signedOut');
+
+  function revokeToken(): void {
     // Signing out works offline too. The token is gone from the device, and expires on the server.
     api.post('/auth/sign-out', undefined).catch(() => undefined);
-  };
+  }
+
+  return () => endSession('signedOut').finally(revokeToken);
 }

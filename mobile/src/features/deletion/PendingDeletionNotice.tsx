@@ -38,6 +38,7 @@ function DeletionProgress(): ReactNode {
         label="Keep my account"
         variant="outline"
         isCompact
+        isDisabled={isAttempting}
         onPress={() => writeLocalValue(store, IS_DELETION_PENDING, false)}
       />
     </Notice>

@@ -1,6 +1,7 @@
 import { createSave, createSignedOutSnapshot, DEFAULT_REMINDER_SETTINGS } from '@evenweek/domain';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { createSessionManager } from '@/features/account/sessionManager';
 import { readSession } from '@/features/account/sessionStorage';
 
 import {
@@ -92,10 +93,21 @@ test('a deletion whose response was lost completes on the retry', async () => {
   expect(await screen.findByText(DELETED_MESSAGE)).toBeOnTheScreen();
 });
 
+test('a deletion cannot be withdrawn while its request is in flight', async () => {
+  const { services } = await createPendingDeletion();
+  services.setRoute('DELETE /account', () => new Promise(() => undefined));
+
+  await act(async () => services.setIsOnline(true));
+
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: 'Keep my account' })).toBeDisabled(),
+  );
+});
+
 test('a withdrawn deletion is never sent', async () => {
   const { services, user } = await createPendingDeletion();
 
-  await user.press(screen.getByRole('button', { name: 'Keep my account' }));
+  await user.press(await screen.findByRole('button', { name: 'Keep my account', disabled: false }));
   await screen.findByRole('button', { name: 'Delete my account' });
   await act(async () => services.setIsOnline(true));
   await act(() => jest.advanceTimersByTimeAsync(31_000));
@@ -111,4 +123,29 @@ test('another device clears its copy when it learns of the deletion', async () =
 
   expect(await screen.findByText(DELETED_MESSAGE)).toBeOnTheScreen();
   expect(services.sqlite.listFileNames()).toEqual([]);
+});
+
+describe('when a clean-up step fails', () => {
+  async function endSessionWithFailingStep(): Promise<TestMember> {
+    const member = await createMember();
+    member.services.files.sharedFiles.push({ name: 'export.csv', text: '' });
+    member.services.notifications.clear = () => Promise.reject(new Error('Scheduler unavailable'));
+    const sessionManager = createSessionManager(member.services);
+    await sessionManager.restoreSession();
+    await expect(sessionManager.endSession('signedOut')).rejects.toThrow('Scheduler unavailable');
+    return member;
+  }
+
+  test('the other steps still run', async () => {
+    const { services } = await endSessionWithFailingStep();
+
+    expect(services.sqlite.listFileNames()).toEqual([]);
+    expect(services.files.sharedFiles).toEqual([]);
+  });
+
+  test('the session token is still removed', async () => {
+    const { services } = await endSessionWithFailingStep();
+
+    expect(await readSession(services.secureStorage)).toBeNull();
+  });
 });
