@@ -49,6 +49,8 @@ test('progress and measurements', async ({ page, openApp }) => {
   await captureScreen(page, 'measurement-sheet-error');
 
   await page.getByRole('button', { name: 'History', exact: true }).click();
+  await captureScreen(page, 'measurement-discard');
+  await page.getByRole('button', { name: 'Discard', exact: true }).click();
   await captureScreen(page, 'measurement-history');
   await page.getByRole('button', { name: /kg, 7 Jan/ }).click();
   await captureScreen(page, 'measurement-edit');

@@ -1,13 +1,17 @@
-import { MEASUREMENT_LABELS, type Measurement, type MeasurementType } from '@evenweek/domain';
+import { MEASUREMENT_LABELS, type MeasurementType } from '@evenweek/domain';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { Button, Column, Row, SegmentedControl, Sheet, Skeleton } from '@/design';
+import { Button, Column, ConfirmSheet, Row, SegmentedControl, Sheet, Skeleton } from '@/design';
 
 import { MeasurementFields } from './measurement/MeasurementFields';
 import { MEASUREMENT_OPTIONS } from './measurement/measurementKinds';
 import { useLatestMeasurements } from './measurement/queries';
-import { useMeasurementForm } from './measurement/useMeasurementForm';
+import {
+  useMeasurementForm,
+  type MeasurementDraft,
+  type MeasurementFormOptions,
+} from './measurement/useMeasurementForm';
 
 interface MeasurementSheetProps {
   isOpen: boolean;
@@ -15,74 +19,111 @@ interface MeasurementSheetProps {
   initialType?: MeasurementType;
 }
 
+interface SheetFormProps extends Omit<MeasurementFormOptions, 'source' | 'isEditing'> {
+  onSaved: () => void;
+  onOpenHistory: () => void;
+}
+
+type ExitAction = 'close' | 'openHistory';
+
 function SheetForm({
-  type,
-  latest,
-  onClose,
-}: {
-  type: MeasurementType;
-  latest: Measurement | undefined;
-  onClose: () => void;
-}): ReactNode {
-  const form = useMeasurementForm({ type, source: latest, isEditing: false });
+  onSaved,
+  onOpenHistory,
+  ...options
+}: SheetFormProps & Pick<MeasurementFormOptions, 'source'>): ReactNode {
+  const form = useMeasurementForm({ ...options, isEditing: false });
 
   async function saveEntry(): Promise<void> {
-    if (await form.save()) onClose();
-  }
-
-  function openHistory(): void {
-    onClose();
-    router.push({ pathname: '/measurement/history', params: { type } });
+    if (await form.save()) onSaved();
   }
 
   return (
     <>
       <MeasurementFields form={form} />
       <Row>
-        <Button label="History" variant="outline" onPress={openHistory} />
+        <Button label="History" variant="outline" onPress={onOpenHistory} />
         <Column isFlexible>
-          <Button label={`Save ${MEASUREMENT_LABELS[type].toLowerCase()}`} onPress={saveEntry} />
+          <Button
+            label={`Save ${MEASUREMENT_LABELS[form.type].toLowerCase()}`}
+            onPress={saveEntry}
+          />
         </Column>
       </Row>
     </>
   );
 }
 
-function SheetContent({
-  initialType,
-  onClose,
-}: {
-  initialType: MeasurementType;
-  onClose: () => void;
-}): ReactNode {
-  const [type, setType] = useState(initialType);
+function PrefilledSheetForm(props: SheetFormProps): ReactNode {
   const latest = useLatestMeasurements();
-  return (
-    <>
-      <SegmentedControl
-        accessibilityLabel="Measurement"
-        options={MEASUREMENT_OPTIONS}
-        value={type}
-        onChange={setType}
-      />
-      {latest ? (
-        <SheetForm key={type} type={type} latest={latest[type]} onClose={onClose} />
-      ) : (
-        <Skeleton height={320} />
-      )}
-    </>
-  );
+  if (!latest) return <Skeleton height={320} />;
+  return <SheetForm key={props.type} source={latest[props.type]} {...props} />;
 }
 
-/** Logs a measurement on a ruler that starts at the latest value. */
+/** Logs a measurement on a ruler that starts at the latest value. Each type keeps its unsaved input. */
 export function MeasurementSheet({
   isOpen,
   onClose,
   initialType = 'weight_kg',
 }: MeasurementSheetProps): ReactNode {
+  const [chosenType, setChosenType] = useState<MeasurementType | null>(null);
+  const [drafts, setDrafts] = useState<Partial<Record<MeasurementType, MeasurementDraft>>>({});
+  const [blockedAction, setBlockedAction] = useState<ExitAction | null>(null);
+  const type = chosenType ?? initialType;
+  const unsavedTypes = MEASUREMENT_OPTIONS.map(({ value }) => value).filter((key) => drafts[key]);
+
+  function exitSheet(action: ExitAction | null): void {
+    setChosenType(null);
+    setDrafts({});
+    setBlockedAction(null);
+    onClose();
+    if (action === 'openHistory')
+      router.push({ pathname: '/measurement/history', params: { type } });
+  }
+
+  function requestExit(action: ExitAction): void {
+    if (unsavedTypes.length > 0) setBlockedAction(action);
+    else exitSheet(action);
+  }
+
+  function showNextDraftOrExit(): void {
+    const nextType = unsavedTypes.find((unsavedType) => unsavedType !== type);
+    if (!nextType) return exitSheet('close');
+    setDrafts({ ...drafts, [type]: undefined });
+    setChosenType(nextType);
+  }
+
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title="Add a measurement">
-      <SheetContent initialType={initialType} onClose={onClose} />
-    </Sheet>
+    <>
+      {/* A swipe has closed the sheet before `onClose` runs, so the question replaces the sheet. */}
+      <Sheet
+        isOpen={isOpen && blockedAction === null}
+        onClose={() => requestExit('close')}
+        title="Add a measurement"
+      >
+        <SegmentedControl
+          accessibilityLabel="Measurement"
+          options={MEASUREMENT_OPTIONS}
+          value={type}
+          onChange={setChosenType}
+        />
+        <PrefilledSheetForm
+          type={type}
+          initialDraft={drafts[type]}
+          onDraftChange={(draft) => setDrafts((current) => ({ ...current, [type]: draft }))}
+          onSaved={showNextDraftOrExit}
+          onOpenHistory={() => requestExit('openHistory')}
+        />
+      </Sheet>
+      <ConfirmSheet
+        isOpen={blockedAction !== null}
+        onClose={() => setBlockedAction(null)}
+        title="Discard this measurement?"
+        message="What you entered hasn’t been saved."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        isDestructive
+        onConfirm={() => exitSheet(blockedAction)}
+      />
+    </>
   );
 }

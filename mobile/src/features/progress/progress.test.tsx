@@ -120,6 +120,48 @@ describe('logging a measurement', () => {
   });
 });
 
+describe('unsaved input in the measurement sheet', () => {
+  const SHEET_CLOSE_MS = 300;
+
+  async function typeWeightInSheet() {
+    const member = await renderApp({ url: '/progress' });
+    await member.user.press(await screen.findByRole('button', { name: 'Add weight' }));
+    await member.user.type(await screen.findByDisplayValue(''), '88.5');
+    return member;
+  }
+
+  it('is restored when the member declines to discard it', async () => {
+    const { user } = await typeWeightInSheet();
+    await user.press(screen.getByRole('button', { name: 'Close' }));
+
+    await user.press(await screen.findByRole('button', { name: 'Keep editing' }));
+
+    expect(await screen.findByDisplayValue('88.5')).toBeOnTheScreen();
+  });
+
+  it('is gone at the next opening after Discard', async () => {
+    const { user } = await typeWeightInSheet();
+    await user.press(screen.getByRole('button', { name: 'Close' }));
+    await user.press(await screen.findByRole('button', { name: 'Discard' }));
+    await act(() => jest.advanceTimersByTimeAsync(SHEET_CLOSE_MS));
+
+    await user.press(await screen.findByRole('button', { name: 'Add weight' }));
+
+    await screen.findByRole('button', { name: 'Save weight' });
+    expect(screen.queryByDisplayValue('88.5')).toBeNull();
+  });
+
+  it('is shown again after another type is saved', async () => {
+    const { user } = await typeWeightInSheet();
+    await user.press(screen.getByRole('radio', { name: 'Waist' }));
+    await user.type(screen.getByDisplayValue(''), '98');
+
+    await user.press(screen.getByRole('button', { name: 'Save waist' }));
+
+    expect(await screen.findByDisplayValue('88.5')).toBeOnTheScreen();
+  });
+});
+
 describe('the measurement history', () => {
   const records = [saveMeasurement('2027-01-04', 91)];
 

@@ -1,7 +1,8 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   cancelAnimation,
@@ -68,6 +69,21 @@ function Segment({ index, label }: { index: number; label: string }): ReactNode 
         {label}
       </Text>
     </View>
+  );
+}
+
+/** Fades the ends of the tape, where a clipped label would read as another number. */
+function EdgeFade(): ReactNode {
+  const { surface } = useTheme().colors;
+  const transparentSurface = `${surface}00`;
+  return (
+    <LinearGradient
+      colors={[surface, transparentSurface, transparentSurface, surface]}
+      locations={[0, 0.22, 0.78, 1]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 0 }}
+      style={StyleSheet.absoluteFill}
+    />
   );
 }
 
@@ -155,6 +171,7 @@ export function Ruler({
               <Segment key={index} index={index} label={formatTick(index * TICKS_PER_SEGMENT)} />
             ))}
           </Animated.View>
+          <EdgeFade />
           <View style={styles.needle} />
         </View>
       </GestureDetector>

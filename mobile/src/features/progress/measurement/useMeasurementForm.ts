@@ -19,11 +19,19 @@ import { writeWithUndo } from '@/features/undo/undo';
 import { getCurrentMoment, useToday } from '@/services/clock';
 import { useServices } from '@/services/services';
 
+/** Unsaved input. A field is null until the member changes it. */
+export interface MeasurementDraft {
+  typedText: QuantityText | null;
+  chosenDate: LocalDate | null;
+}
+
 export interface MeasurementFormOptions {
   type: MeasurementType;
   /** Prefills the value: the entry being edited, or else the latest one. */
   source: Measurement | undefined;
   isEditing: boolean;
+  initialDraft?: MeasurementDraft;
+  onDraftChange?: (draft: MeasurementDraft) => void;
 }
 
 export interface MeasurementForm {
@@ -43,11 +51,14 @@ export interface MeasurementForm {
 }
 
 const EMPTY_TEXT: QuantityText = { major: '', minor: '' };
+const EMPTY_DRAFT: MeasurementDraft = { typedText: null, chosenDate: null };
 
 export function useMeasurementForm({
   type,
   source,
   isEditing,
+  initialDraft = EMPTY_DRAFT,
+  onDraftChange,
 }: MeasurementFormOptions): MeasurementForm {
   const store = useStore();
   const profile = useProfile();
@@ -56,13 +67,17 @@ export function useMeasurementForm({
   const editedEntry = isEditing ? source : undefined;
   // One id for the life of the form, so that a repeated save cannot add a second entry.
   const [id] = useState(() => editedEntry?.id ?? randomUUID());
-  const [typedText, setTypedText] = useState<QuantityText | null>(null);
-  const [chosenDate, setChosenDate] = useState<LocalDate | null>(null);
+  const [{ typedText, chosenDate }, setDraft] = useState(initialDraft);
   const [errors, setErrors] = useState<MeasurementForm['errors']>({});
 
   const text =
     typedText ?? (source ? convertMeasurementToText(type, source.value, profile) : EMPTY_TEXT);
   const result = parseMeasurement(type, text, profile);
+
+  function changeDraft(draft: MeasurementDraft): void {
+    setDraft(draft);
+    onDraftChange?.(draft);
+  }
 
   async function save(): Promise<boolean> {
     const moment = getCurrentMoment(locale);
@@ -101,10 +116,10 @@ export function useMeasurementForm({
     errors,
     isChanged: typedText !== null || chosenDate !== null,
     setText(nextText) {
-      setTypedText(nextText);
+      changeDraft({ typedText: nextText, chosenDate });
       setErrors({ date: errors.date });
     },
-    setDate: setChosenDate,
+    setDate: (date) => changeDraft({ typedText, chosenDate: date }),
     save,
   };
 }
