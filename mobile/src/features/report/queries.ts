@@ -73,6 +73,12 @@ export async function readMonthlyReport(
   });
 }
 
+/** Returns 0 if `month` has no report. */
+export async function readReportCreatedAtMs(db: Database, month: ReportMonth): Promise<number> {
+  const [report] = await db.select().from(reports).where(eq(reports.month, month));
+  return report?.createdAtMs ?? 0;
+}
+
 async function readFirstMonth(db: Database, today: LocalDate): Promise<ReportMonth> {
   const results = await Promise.all(
     [doseLogs, mealLogs, measurements, symptomLogs].map((table) =>

@@ -2,11 +2,12 @@ import { createSave, type RecordWrite } from '@evenweek/domain';
 import {
   buildDoseLog,
   buildMealLog,
+  buildMeasurement,
   buildMedication,
   buildProfile,
   buildSymptomLog,
 } from '@evenweek/domain/test';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { renderReportHtml } from './document/renderReportHtml';
 import { readMonthlyReport } from './queries';
@@ -137,6 +138,23 @@ describe('the Report screen', () => {
 
     expect(services.documents.sharedPdfs).toMatchObject([
       { html: expect.stringContaining('December 2026') },
+    ]);
+  });
+
+  it('renders the PDF again after another device has regenerated the report', async () => {
+    const { user, services, store } = await generateReport();
+    const newerReport = { id: '2027-01', month: '2027-01', createdAtMs: Date.now() + 1 };
+    await act(() =>
+      store.writeRecords([
+        createSave('measurement', buildMeasurement({ localDate: '2027-01-11', value: 87.3 })),
+        createSave('report', newerReport),
+      ]),
+    );
+
+    await user.press(screen.getByRole('button', { name: 'Share PDF' }));
+
+    expect(services.documents.sharedPdfs).toMatchObject([
+      { html: expect.stringContaining('87.3') },
     ]);
   });
 

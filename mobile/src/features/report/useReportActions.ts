@@ -6,6 +6,7 @@ import {
   type ReportMonth,
 } from '@evenweek/domain';
 
+import { readLocalValue, writeLocalValue, type LocalValue } from '@/db/localValues';
 import { useStore } from '@/db/store';
 import { useAccount } from '@/features/account/sessionManager';
 import { writeWithUndo } from '@/features/undo/undo';
@@ -15,7 +16,7 @@ import { useServices } from '@/services/services';
 
 import { renderReportHtml } from './document/renderReportHtml';
 import { REPORT_MARGIN_PT } from './document/reportStyles';
-import { readMonthlyReport } from './queries';
+import { readMonthlyReport, readReportCreatedAtMs } from './queries';
 
 export interface ReportActions {
   generateReport: (month: ReportMonth) => Promise<void>;
@@ -24,6 +25,11 @@ export interface ReportActions {
   /** Returns false when the phone has no mail account. */
   emailReport: (month: ReportMonth) => Promise<boolean>;
   deleteReport: (month: ReportMonth) => Promise<void>;
+}
+
+/** When this device last rendered the PDF of `month`. */
+function getRenderedAtValue(month: ReportMonth): LocalValue<number> {
+  return { key: `reportRenderedAtMs:${month}`, defaultValue: 0 };
 }
 
 export function useReportActions(paperSize: PaperSize): ReportActions {
@@ -35,16 +41,24 @@ export function useReportActions(paperSize: PaperSize): ReportActions {
     return { accountId: account.id, fileName: `Evenweek-report-${month}.pdf` };
   }
 
-  async function generateReport(month: ReportMonth): Promise<void> {
+  async function renderPdf(month: ReportMonth): Promise<void> {
     const { today, nowMs } = getCurrentMoment(locale);
     const html = renderReportHtml(await readMonthlyReport(store.db, month, today), account.email);
     await documents.createPdf(getKey(month), { html, paperSize, marginPt: REPORT_MARGIN_PT });
+    await writeLocalValue(store, getRenderedAtValue(month), nowMs);
+  }
+
+  async function generateReport(month: ReportMonth): Promise<void> {
+    const { nowMs } = getCurrentMoment(locale);
+    await renderPdf(month);
     await store.writeRecords([createSave('report', { id: month, month, createdAtMs: nowMs })]);
   }
 
-  /** The list of reports syncs but the files do not, so a listed report can lack its file. */
+  /** The list of reports syncs but the files do not, so a listed report's file can be missing or outdated. */
   async function ensurePdf(month: ReportMonth): Promise<DocumentKey> {
-    if (!(await documents.hasPdf(getKey(month)))) await generateReport(month);
+    const renderedAtMs = await readLocalValue(store.db, getRenderedAtValue(month));
+    const isOutdated = renderedAtMs < (await readReportCreatedAtMs(store.db, month));
+    if (isOutdated || !(await documents.hasPdf(getKey(month)))) await renderPdf(month);
     return getKey(month);
   }
 
