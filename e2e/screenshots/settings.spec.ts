@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import { createSave } from '@evenweek/domain';
 import type { Page } from '@playwright/test';
 
-import { buildDoseLog, buildMedication } from '@evenweek/domain/test';
+import { buildDoseLog, buildMealLog, buildMedication } from '@evenweek/domain/test';
 
 import { SHOTSY_CSV } from '../../domain/test/importHelpers';
 import { captureScreen } from '../support/captureScreen';
@@ -25,7 +27,7 @@ test('Settings and its pages', async ({ page, openApp }) => {
     ['Food preferences', 'food', 1250],
     ['Units and appearance', 'display'],
     ['Export', 'export'],
-    ['Privacy', 'privacy', 2050],
+    ['Privacy', 'privacy', 2200],
     ['Wellness statement', 'wellness', 900],
     ['Credits', 'credits'],
   ] as const) {
@@ -73,6 +75,18 @@ test('Reminders and the tablet notice', async ({ page, openApp }) => {
   await page.reload();
   await expect(page.getByText('Notifications are off')).toBeVisible();
   await captureScreen(page, 'reminders-denied');
+});
+
+test('Photo export', async ({ page, context, openApp }) => {
+  const meal = buildMealLog({ photoUrl: `/media/${randomUUID()}` });
+  await openApp({ path: '/settings/export', records: [createSave('mealLog', meal)] });
+  const exportButton = page.getByRole('button', { name: 'Export photos' });
+  await exportButton.waitFor();
+  await captureScreen(page, 'export-photos');
+  await context.setOffline(true);
+  await exportButton.click();
+  await page.getByText('Needs connection').waitFor();
+  await captureScreen(page, 'export-photos-offline', { height: 950 });
 });
 
 test('Import', async ({ page, openApp }) => {

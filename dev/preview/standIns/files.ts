@@ -12,6 +12,13 @@ function chooseFile(): Promise<File | undefined> {
 /** The browser's file dialog stands in for the picker, and a download for the share sheet. */
 export function createStandInFileServices(): FileServices {
   let sharedUrl = '';
+
+  function downloadBlob(name: string, blob: Blob): void {
+    URL.revokeObjectURL(sharedUrl);
+    sharedUrl = URL.createObjectURL(blob);
+    Object.assign(document.createElement('a'), { href: sharedUrl, download: name }).click();
+  }
+
   return {
     files: {
       async pickTextFile(maximumByteCount) {
@@ -21,9 +28,13 @@ export function createStandInFileServices(): FileServices {
         return { status: 'picked', file: { name: file.name, text: await file.text() } };
       },
       async shareTextFile({ name, text }, mimeType) {
-        URL.revokeObjectURL(sharedUrl);
-        sharedUrl = URL.createObjectURL(new Blob([text], { type: mimeType }));
-        Object.assign(document.createElement('a'), { href: sharedUrl, download: name }).click();
+        downloadBlob(name, new Blob([text], { type: mimeType }));
+      },
+      async shareZipFile(name, writeContent) {
+        const chunks: BlobPart[] = [];
+        const result = await writeContent((bytes) => void chunks.push(bytes.slice()));
+        downloadBlob(name, new Blob(chunks, { type: 'application/zip' }));
+        return result;
       },
       deleteSharedFiles: async () => URL.revokeObjectURL(sharedUrl),
     },

@@ -12,6 +12,7 @@ import { CardHeading } from '@/features/settings/CardHeading';
 import { getCurrentMoment } from '@/services/clock';
 import { useServices } from '@/services/services';
 
+import { PhotoExportCard } from './PhotoExportCard';
 import { readAllRecords } from './queries';
 
 type ExportFormat = 'csv' | 'json';
@@ -44,8 +45,8 @@ export function ExportScreen(): ReactNode {
   return (
     <Screen title="Export your data">
       <Text color="textMuted">
-        Both files hold your doses, meals, water, symptoms, measurements, plans, conversations with
-        Nora and settings. Meal photos and report PDFs aren’t included.
+        The spreadsheet and the backup each hold your doses, meals, water, symptoms, measurements,
+        plans, conversations with Nora and settings.
       </Text>
       <Card>
         <CardHeading
@@ -76,11 +77,12 @@ export function ExportScreen(): ReactNode {
           onPress={() => startExport('json')}
         />
       </Card>
+      <PhotoExportCard />
       <Notice
         icon={LockOpen}
         tone="full"
-        title="Keep it somewhere private"
-        message="The file has no password, so anyone who has it can read it."
+        title="Keep exports somewhere private"
+        message="They have no password, so anyone who has one can read it."
       />
     </Screen>
   );

@@ -18,6 +18,18 @@ async function deleteSharedFiles(): Promise<void> {
   if (directory.exists) directory.delete();
 }
 
+/**
+ * The file outlives its share sheet, because the receiving app can read it later. The next file with the
+ * same extension replaces it.
+ */
+function createSharedFile(name: string): File {
+  const directory = new Directory(getShareDirectory(), Paths.extname(name).slice(1));
+  if (directory.exists) directory.delete();
+  const file = new File(directory, name);
+  file.create({ intermediates: true });
+  return file;
+}
+
 async function pickTextFile(maximumByteCount: number): Promise<PickResult> {
   // No type filter: Android's file providers give a CSV file any of several types.
   const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
@@ -41,12 +53,15 @@ export function createDeviceFileServices(): FileServices {
       pickTextFile,
       deleteSharedFiles,
       async shareTextFile({ name, text }, mimeType) {
-        // The file outlives this call, because the receiving app can read it after the sheet closes.
-        await deleteSharedFiles();
-        const file = new File(getShareDirectory(), name);
-        file.create({ intermediates: true });
+        const file = createSharedFile(name);
         file.write(text);
         await shareAsync(file.uri, { mimeType, UTI: UNIFORM_TYPE_IDS[mimeType] });
+      },
+      async shareZipFile(name, writeContent) {
+        const file = createSharedFile(name);
+        const result = await writeContent((bytes) => file.write(bytes, { append: true }));
+        await shareAsync(file.uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' });
+        return result;
       },
     },
   };
