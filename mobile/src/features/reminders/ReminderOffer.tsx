@@ -30,6 +30,8 @@ export function ReminderOffer(): ReactNode {
   if (isAnswered || !isNeeded || !summary?.nextDose) return null;
 
   const { route, doseTime } = summary.medication;
+  // The setting can have synced from another device.
+  const namingText = settings?.isMedicineNameShown ? 'names' : 'doesn’t name';
   const closeOffer = (): Promise<void> => writeLocalValue(store, IS_REMINDER_OFFER_ANSWERED, true);
 
   async function acceptOffer(): Promise<void> {
@@ -48,7 +50,7 @@ export function ReminderOffer(): ReactNode {
         icon={Bell}
         tone="full"
         title={`A reminder for each ${getDoseNoun(route)}?`}
-        subtitle={`It comes at ${formatLocalTime(doseTime)}, and doesn’t name your medicine.`}
+        subtitle={`It comes at ${formatLocalTime(doseTime)}, and ${namingText} your medicine.`}
       />
       <Row isWrapping>
         <Button label="Remind me" variant="soft" isCompact onPress={acceptOffer} />

@@ -49,7 +49,7 @@ export function DisplayScreen(): ReactNode {
             onChange={(lengthUnit) => saveUnits({ lengthUnit })}
           />
         </Field>
-        <Field label="Water">
+        <Field label="Water" hint="With fl oz, recipes and groceries use ounces, pounds and °F.">
           <SegmentedControl
             accessibilityLabel="Water"
             options={VOLUME_UNIT_OPTIONS}

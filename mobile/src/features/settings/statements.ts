@@ -32,7 +32,7 @@ export const PRIVACY_STATEMENTS: readonly Statement[] = [
     icon: Server,
     tone: 'water',
     title: 'What we store',
-    text: 'Your email address, profile, settings, logs, plans, conversations and Nora’s memory are kept on our server, so that they’re on every device you use. They aren’t end-to-end encrypted, because Nora reads them to answer you.',
+    text: 'Your email address, subscription status, profile, settings, logs, plans, conversations and Nora’s memory are kept on our server, so that they’re on every device you use. They aren’t end-to-end encrypted, because Nora reads them to answer you.',
   },
   {
     icon: MessageCircle,
@@ -49,14 +49,14 @@ export const PRIVACY_STATEMENTS: readonly Statement[] = [
   {
     icon: Camera,
     tone: 'protein',
-    title: 'Meal photos',
-    text: 'A photo you take or choose is sent to our server to be analysed, and kept with your meal. Its location and camera details are removed. A photo that no meal uses is deleted after about 30 days.',
+    title: 'Meals and photos',
+    text: 'What you type about a meal is sent to our server to work out its figures. A photo is kept there with your meal, and may be analysed too. Its location and camera details are removed. A photo that no meal uses is deleted after about 30 days.',
   },
   {
     icon: Smartphone,
     tone: 'fibre',
     title: 'On your phone',
-    text: 'A full copy stays on this phone so that Evenweek works offline, and an iPhone includes it in its backups. Reminders and reports are made here. Reminders don’t name your medicine unless you ask them to. The widget, watch and voice assistant do name it, if you use them.',
+    text: 'Your records and recent photos stay on this phone so that Evenweek works offline, and an iPhone includes them in its backups. Reminders and reports are made here. Reminders don’t name your medicine unless you ask them to. The widget, watch and voice assistant do name it, if you use them. What you say to that assistant is handled by Apple or Google.',
   },
   {
     icon: CreditCard,
@@ -68,7 +68,7 @@ export const PRIVACY_STATEMENTS: readonly Statement[] = [
     icon: Trash,
     tone: 'neutral',
     title: 'Taking it or deleting it',
-    text: 'You can export your records or delete your account in Settings, without a subscription. Deleting removes your records and photos from our server straight away, and from each device when it next connects.',
+    text: 'You can export your records and photos or delete your account in Settings, without a subscription. Deleting removes your records and photos from our server straight away, and from each device when it next connects.',
   },
 ];
 
@@ -100,7 +100,7 @@ export const WELLNESS_STATEMENTS: readonly Statement[] = [
 
 export const CREDITS = [
   {
-    title: 'USDA FoodData Central',
+    title: 'U.S. Department of Agriculture',
     detail: 'Food and nutrient figures. Public domain.',
     url: 'https://fdc.nal.usda.gov',
   },
@@ -121,17 +121,17 @@ export const CREDITS = [
   },
   {
     title: 'Flite',
-    detail: 'Speech synthesis by Carnegie Mellon University.',
+    detail: 'Speech synthesis by Carnegie Mellon University. BSD-style licence.',
     url: 'https://github.com/festvox/flite',
   },
   {
     title: 'Manrope',
-    detail: 'Typeface by Mikhail Sharanda. SIL Open Font License.',
+    detail: 'Typeface by the Manrope Project Authors. SIL Open Font License 1.1.',
     url: 'https://fonts.google.com/specimen/Manrope',
   },
   {
     title: 'Lucide',
-    detail: 'Icons by the Lucide contributors. ISC licence.',
+    detail: 'Icons by the Lucide contributors and Cole Bemis. ISC and MIT licences.',
     url: 'https://lucide.dev',
   },
 ];
