@@ -60,10 +60,11 @@ export const EGGS_TABLE: FoodTable = {
     ['Egg bagel', ['egg and cheese bagel', 'bagel sandwich'], '34001600', 251, 12, 0.9, { serving: 185, large: 280, mini: 95, each: 185 }],
     ['Bacon and egg bagel', ['bacon egg and cheese bagel', 'bacon egg and cheese bagel sandwich'], '34001620', 268, 13.7, 0.9, { serving: 200, large: 300, mini: 100, each: 200 }],
     ['Sausage and egg bagel', ['steak egg and cheese bagel', 'sausage egg and cheese bagel'], '34001610', 274, 12.8, 0.8, { serving: 230, large: 345, mini: 115, each: 230 }],
-    ['McGriddles', ['griddle sandwich'], '34001710', 287, 11.7, 0.5, { serving: 180, large: 270, each: 180 }],
+    ['McGriddles', ['griddle sandwich', 'griddle cake sandwich', 'sandwich on griddle cakes', 'pancake sandwich'], '34001710', 287, 11.7, 0.5, { serving: 180, large: 270, each: 180 }],
     ['Egg white sandwich', [], '34002000', 166, 9.4, 1.8, { serving: 115, large: 175, mini: 60, each: 115 }],
     ['Breakfast burrito', ['egg burrito', 'egg wrap', 'egg taco', 'breakfast taco'], '34003100', 249, 10.9, 1.4, { serving: 180, each: 180 }],
     ['Sausage and egg burrito', [], '34003120', 257, 11.3, 1.3, { serving: 190, each: 190 }],
     ['Bacon and egg burrito', [], '34003130', 260, 12.1, 1.3, { serving: 190, each: 190 }],
+    ['Bacon biscuit', ['bacon biscuit sandwich'], '34002110', 382, 13.7, 1.6, { serving: 105, large: 160, each: 105 }],
   ],
 };

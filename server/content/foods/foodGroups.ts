@@ -65,27 +65,11 @@ export const WHOLE_FOOD_GROUPS: readonly FoodGroup[] = [
 export const LIQUID_GROUPS: readonly FoodGroup[] = ['drinks', 'milks', 'shakes', 'soups'];
 
 /** Grams of milk that are assumed when a food of the group is taken "with milk". */
-export const ADDED_MILK_GRAMS: Partial<Record<FoodGroup, number>> = { drinks: 30, cereals: 150 };
-
-export interface RemovablePart {
-  /** The word after "no" or "without". */
-  word: string;
-  /** The everyday food, one serving of which is subtracted. */
-  foodName: string;
-  /** Matches the names of the dishes that contain the part. */
-  dishPattern: RegExp;
-}
-
-export const REMOVABLE_PARTS: readonly RemovablePart[] = [
-  {
-    word: 'cheese',
-    foodName: 'American cheese',
-    dishPattern: /.cheese|cheese.|taco|burrito|mac$/i,
-  },
-  { word: 'bun', foodName: 'Burger bun', dishPattern: /burger$|sandwich|hot dog|whopper|mac$/i },
-  { word: 'bread', foodName: 'Burger bun', dishPattern: /burger$|sandwich/i },
-  { word: 'rice', foodName: 'Rice', dishPattern: /burrito bowl|poke/i },
-];
+export const ADDED_MILK_GRAMS: Partial<Record<FoodGroup, number>> = {
+  cereals: 150,
+  drinks: 30,
+  milks: 0,
+};
 
 /** For each group, the general nouns that may follow a food's own name: "tuna fish", "gazpacho soup". */
 export const CLASS_NOUNS: Partial<Record<FoodGroup, string>> = {
@@ -133,6 +117,7 @@ export const FILLED_GROUPS: readonly FoodGroup[] = [
 
 /** A dish of these groups is the sum of its measured ingredients: "a smoothie made with 200 ml milk and a banana". */
 export const ASSEMBLED_GROUPS: readonly FoodGroup[] = [
+  'asianDishes',
   'drinks',
   'eggDishes',
   'mainDishes',
@@ -140,6 +125,9 @@ export const ASSEMBLED_GROUPS: readonly FoodGroup[] = [
   'shakes',
   'soups',
 ];
+
+/** A can of a dish of these groups holds more than a serving. */
+export const CANNED_DISH_GROUPS: readonly FoodGroup[] = ['mainDishes', 'pastaDishes', 'soups'];
 
 /** Foods that stand beside a dish, and are never part of its weight. */
 export const SIDE_DISH_GROUPS: readonly FoodGroup[] = [
@@ -149,4 +137,22 @@ export const SIDE_DISH_GROUPS: readonly FoodGroup[] = [
   'potatoes',
   'salads',
   'snacks',
+];
+
+/** Groups so alike that a food of one may describe a food of another: "a Twix, a caramel cookie". */
+export const GROUP_FAMILIES: readonly (readonly FoodGroup[])[] = [
+  ['bakes', 'confectionery', 'desserts', 'snacks'],
+  ['bars', 'confectionery'],
+  ['drinks', 'milks', 'shakes'],
+  ['breakfastSandwiches', 'sandwiches'],
+];
+
+/** The figures of these groups already include the fat that their foods are cooked in. */
+export const COOKED_IN_FAT_GROUPS: readonly FoodGroup[] = [
+  'eggs',
+  'griddleCakes',
+  'legumes',
+  'nuts',
+  'potatoes',
+  'seafood',
 ];

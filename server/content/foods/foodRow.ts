@@ -20,6 +20,7 @@ export const PORTION_UNITS = [
   'jar',
   'bag',
   'packet',
+  'sleeve',
   'stick',
   'square',
   'wedge',

@@ -45,7 +45,7 @@ export const SEAFOOD_TABLE: FoodTable = {
     ['Prawn cocktail', [], '27150110', 99, 13.2, 0.4, { serving: 125, cup: 250 }],
     ['Crab', ['crab meat'], '26305160', 83, 17.9, 0, { serving: 85, cup: 135 }],
     ['Crab cake', [], '27250040', 214, 14.4, 0.3, { serving: 85 }],
-    ['Crab sticks', ['imitation crab', 'surimi'], '27250520', 95, 7.6, 0.5, { serving: 85, cup: 135 }],
+    ['Crab sticks', ['imitation crab', 'surimi'], '27250520', 95, 7.6, 0.5, { serving: 85, cup: 135, each: 15 }],
     ['Lobster', [], '26311110', 97, 20.9, 0, { serving: 85, cup: 135, each: 200 }],
     ['Crayfish', ['crawfish'], '26309160', 97, 20.2, 0, { serving: 85, cup: 135, each: 15 }],
     ['Mussels', [], '26313110', 109, 15.1, 0, { serving: 85, cup: 135, each: 15 }],
@@ -67,5 +67,9 @@ export const SEAFOOD_TABLE: FoodTable = {
     ['Baked catfish', ['grilled catfish'], '26107120', 189, 18.9, 0, { serving: 90, cup: 135, small: 90, large: 135, fillet: 90, each: 90 }],
     ['Caviar', ['roe'], '26211100', 264, 24.6, 0, { serving: 16, tbsp: 16 }],
     ['Tuna cake', ['tuna patty'], '27250160', 206, 15.3, 0.2, { serving: 120 }],
+    ['Fried scallops', [], '26317140', 217, 11.1, 0.5, { serving: 85, cup: 135, each: 15 }],
+    ['Dried prawns', [], '26319170', 250, 51, 0, { serving: 85, cup: 135 }],
+    ['Dried fish', ['salt cod', 'saltfish', 'dried anchovies', 'stockfish'], '15018', 290, 62.8, 0, { serving: 30 }],
+    ['Gefilte fish', [], '27250060', 82, 10.4, 0.4, { serving: 125, cup: 250, piece: 68 }],
   ],
 };

@@ -4,6 +4,7 @@ import type { PortionSize, PortionUnit } from './foodRow';
 
 /** Applied to descriptions and food names alike, so that regional spellings meet. */
 export const SYNONYMS: Record<string, string> = {
+  babyfood: 'baby food',
   bean: 'three bean, 3 bean, five bean, 5 bean',
   barbecue: 'bbq, barbeque, barbecued',
   boostplus: 'boost plus',
@@ -29,6 +30,7 @@ export const SYNONYMS: Record<string, string> = {
   grilled: 'chargrilled, griddled, broiled',
   halfandhalf: 'half and half, half & half',
   hotdog: 'hot dog',
+  icing: 'frosting',
   jam: 'jelly',
   lactosefree: 'lactose free',
   lasagne: 'lasagna',
@@ -55,7 +57,8 @@ export const SYNONYMS: Record<string, string> = {
   sevenup: '7 up',
   skimmed: 'skim',
   shop: 'burger king, taco bell, pizza hut, dairy queen, five guys, chick fil a',
-  skinless: 'no skin, without skin, without the skin, skin not eaten, skin removed, skin off',
+  skinless: `no skin, without skin, without the skin, without its skin, skin not eaten, skin removed, skin off,
+    removed the skin, no coating, without coating, without the coating, coating not eaten`,
   soya: 'soy',
   stirfry: 'stir fry, stir fried',
   sub: 'submarine, hoagie',
@@ -64,10 +67,19 @@ export const SYNONYMS: Record<string, string> = {
   vegetable: 'veg, veggie, vegetarian, vegan, meatless, plant based, meat free',
   wholemeal: 'whole wheat, wholewheat, whole grain, wholegrain, whole meal',
   yogurt: 'yoghurt, yogourt',
+  zero: 'triple zero',
 };
 
 /** Plurals that name a food while the singular is an adjective. */
-export const INVARIANT_PLURALS = ['crisps', 'tenders', 'greens', 'sweets', 'fries', 'lays'];
+export const INVARIANT_PLURALS = [
+  'crisps',
+  'tenders',
+  'greens',
+  'sweets',
+  'frosties',
+  'fries',
+  'lays',
+];
 export const IRREGULAR_PLURALS: Record<string, string> = {
   halves: 'half',
   leaves: 'leaf',
@@ -75,7 +87,6 @@ export const IRREGULAR_PLURALS: Record<string, string> = {
 };
 
 export const NUMBER_WORDS: [value: number, spellings: string][] = [
-  [0, 'zero'],
   [1, 'one, single'],
   [2, 'two, couple, pair, both'],
   [3, 'three, few, trio'],
@@ -112,6 +123,7 @@ export const MULTIPLIER_WORDS: [value: number, spellings: string][] = [
   [1 / 3, 'third'],
   [1 / 2, 'half'],
   [3 / 4, 'most of'],
+  [2, 'footlong, foot long'],
   [12, 'dozen'],
   [100, 'hundred'],
 ];
@@ -143,7 +155,7 @@ export const UNIT_WORDS: Partial<Record<PortionUnit, string>> = {
   can: 'can, tin',
   clove: 'clove',
   container: 'container, tube, pot, tub, carton, box',
-  cup: 'cup',
+  cup: 'cup, fist, fistful',
   each: 'link',
   fillet: 'fillet',
   glass: 'glass',
@@ -151,17 +163,18 @@ export const UNIT_WORDS: Partial<Record<PortionUnit, string>> = {
   jar: 'jar',
   leaf: 'leaf',
   mug: 'mug',
-  packet: 'packet, sleeve, pack, package, sachet, pouch, envelope',
+  packet: 'packet, pack, package, sachet, pouch, envelope',
   pat: 'pat, knob',
   patty: 'patty',
-  piece: 'piece, chunk, cube, floret',
+  piece: 'piece, pc, pcs, count, chunk, cluster, cube, floret',
   pinch: 'pinch, dash, sprinkle, hint, drop, tablet',
   pint: 'pint',
   plate: 'plate, plateful',
   scoop: 'scoop',
-  serving: 'serving, portion, helping, order',
+  serving: 'serving, portion, helping, order, palm size, palm sized, palmful',
   shot: 'shot',
   sip: 'sip',
+  sleeve: 'sleeve',
   slice: 'slice, rasher, strip',
   spear: 'spear',
   splash: 'splash',
@@ -173,9 +186,9 @@ export const UNIT_WORDS: Partial<Record<PortionUnit, string>> = {
 };
 
 export const SIZE_WORDS: Record<PortionSize, string> = {
-  mini: 'mini, miniature, tiny, personal, bite size, bite sized, cocktail size, fun size, fun sized',
+  mini: 'mini, miniature, tiny, personal, bite size, bite sized, cocktail size, cocktail sized, fun size, fun sized',
   small: 'small, little, side, thin, kids, snack size',
-  medium: 'medium',
+  medium: 'medium, grande',
   large: 'large, big, huge, jumbo, extra large, thick, king size, venti',
 };
 
@@ -183,9 +196,9 @@ export const SIZE_WORDS: Record<PortionSize, string> = {
 export const CONNECTORS = {
   list: 'and, &, +, n, plus',
   with: `with, w, on, in, over, from, topped with, covered in, covered with, served with, served on,
-    smothered in, tossed in, tucked into, nestled in, coated in, cooked in, cooked with`,
+    smothered in, tossed in, tossed with, wrapped in, poured over, layered with, tucked into, nestled in, coated in, cooked in, cooked with`,
   ingredient: `made with, made from, made of, filled with, stuffed with, loaded with, packed with,
-    prepared with, prepared from, blended with, mixed with, combined with, seasoned with, flavored with,
+    prepared with, prepared from, blended with, blending, mixed with, combined with, seasoned with, flavored with,
     flavoured with, crafted with, crafted from, containing, including, featuring, consisting of,
     bursting with, infused with, enriched with, complete with, rich in, combining, that combines, that combined, which combines, that included,
     which included, that includes`,
@@ -225,21 +238,9 @@ export const FILLER_WORDS =
   creating dove duo either every experience feast freshness fruity garnished giant goodness hit hydrating
   including invigorating irresistible lean mouthwatering natural nourishing offered offering perfected
   provided providing quench refreshed richness right spot substantial texture thirst through unique
-  blend crust decaf dry fat fizzy frosted hard keeping kellogg mix quaker relishing tinned vitamin way`.split(
+  blend condiment packed popped prepackaged crust decaf dry fat fizzy frosted hard keeping kellogg mix quaker relishing tinned vitamin way`.split(
     /\s+/,
   );
-
-/** Set meals and idioms, rewritten as their foods before analysis. */
-export const IDIOMS: [pattern: RegExp, replacement: string][] = [
-  [/\bfish (and|&|n) chips\b/gi, 'fried cod and chips'],
-  [/(?<!baked )\bbeans on toast\b/gi, 'baked beans on toast'],
-  [/\b(bag|packet) of chips\b/gi, '$1 of crisps'],
-  [/\bchips (and|&) (salsa|guac\w*)\b/gi, 'tortilla chips and $2'],
-  [
-    /\b(a )?(full english( breakfast)?|fry[- ]up)\b/gi,
-    'fried egg, bacon, sausage, baked beans, toast',
-  ],
-];
 
 /** A food word before one of these qualifies another food: "chocolate-covered", "orange drink". */
 export const QUALIFIER_SUFFIXES = [
@@ -260,3 +261,11 @@ export const DESCRIPTIVE_NOUNS =
   fix flavor flavour goodness hit indulgence kick lover note rush sweetness taste texture touch twist`.split(
     /\s+/,
   );
+
+/** A weight in a phrase with one of these covers all the foods that follow: "a 300 g dish of pork, rice and peas". */
+export const MIXTURE_NOUNS = ['combination', 'dish', 'medley', 'mix', 'mixture'];
+
+/** What a food is cooked or packed in. With no amount, far less than a serving of it is eaten. */
+export const COOKING_MEDIA = ['butter', 'ghee', 'lard', 'margarine', 'oil', 'water'];
+
+export const UNCOOKED_TERMS = ['dry', 'raw'];

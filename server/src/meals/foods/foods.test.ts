@@ -3,7 +3,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { getFoodIndex } from './foodIndex';
 import { searchFoods } from './searchFoods';
 import { EVERYDAY_FOOD_TABLES } from '../../../content/foods';
-import { REMOVABLE_PARTS } from '../../../content/foods/foodGroups';
+import { REMOVABLE_PARTS } from '../../../content/foods/removableParts';
 import { findFoodByName } from '../text/analyzeText';
 
 const rows = EVERYDAY_FOOD_TABLES.flatMap((table) => Object.values(table).flat());
@@ -30,7 +30,7 @@ describe('the everyday table', () => {
   it('has every removable part', () => {
     const { everydayFoodsByName } = getFoodIndex();
 
-    expect(REMOVABLE_PARTS.filter(({ foodName }) => !everydayFoodsByName.has(foodName))).toEqual(
+    expect(REMOVABLE_PARTS.filter(([, foodName]) => !everydayFoodsByName.has(foodName))).toEqual(
       [],
     );
   });

@@ -11,7 +11,7 @@ export const PHOTO_URL_PREFIX = '/media/';
 /** Long enough for a draft, an Undo, or a phone that uploads a photo and then stays offline. */
 export const UNUSED_PHOTO_RETENTION_MS = 30 * DAY_MS;
 /** Bounds the storage of one account: over a year of photographing every meal. */
-export const MAX_PHOTO_COUNT_PER_MEMBER = 2000;
+const MAX_PHOTO_COUNT_PER_MEMBER = 2000;
 
 /** Returns the URL of the stored photo, relative to the server. */
 export async function storePhoto(

@@ -1,4 +1,4 @@
-import { MAX_MEAL_ITEM_COUNT, RANGES } from '@evenweek/domain';
+import { MAX_MEAL_ITEM_COUNT, RANGES, sumBy } from '@evenweek/domain';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
 
@@ -55,6 +55,13 @@ describe('amounts', () => {
     ['an order of 4 chicken tenders', 200],
     ['a large fries', 180],
     ['toast at 8', 25],
+    ['1/2 c cottage cheese', 105],
+    ['2 T peanut butter', 32],
+    ['ten tater tots', 90],
+    ['a footlong turkey sub', 320],
+    ['a pudding cup', 110],
+    ['a can of chilli with beans', 400],
+    ['a piece of Twix', 12],
   ])('reads "%s" as %d g', (text, expectedGrams) => {
     expect(listGrams(text)).toEqual([expectedGrams]);
   });
@@ -65,6 +72,16 @@ describe('amounts', () => {
 
   it('divides the weight of a mixture among its foods', () => {
     expect(listGrams('490 g of prawns and noodles')).toEqual([170, 320]);
+  });
+
+  it('divides the weight of a dish among its listed foods', () => {
+    const grams = listGrams('300 g of a dish of pork, potatoes and peas');
+
+    expect(sumBy(grams, (weight) => weight)).toBeCloseTo(300, -1);
+  });
+
+  it('assumes a teaspoon of cooking fat', () => {
+    expect(listGrams('steak cooked in butter')[1]).toBe(4.7);
   });
 
   it('assumes a splash of milk in coffee', () => {
@@ -110,6 +127,21 @@ describe('foods', () => {
     ['a beer, a coffee', ['Beer', 'Coffee']],
     ['a can of Dr. Pepper', ['Dr Pepper']],
     ['a glass of V8', ['Vegetable juice']],
+    ['a Coke Zero', ['Diet cola']],
+    ['a Quest bar, a banana', ['Protein bar', 'Banana']],
+    ['a Twix, a caramel cookie with chocolate', ['Twix']],
+    ['a Twix, a sugar cookie and a banana', ['Twix', 'Sugar cookie', 'Banana']],
+    ['a cheeseburger with a side salad', ['Cheeseburger', 'Salad']],
+    ['a cheeseburger with two patties on a bun', ['Double cheeseburger']],
+    ['a turkey sandwich with garlic bread', ['Turkey sandwich', 'Garlic bread']],
+    ['a cup of peanut butter', ['Peanut butter']],
+    ['chicken thigh, no skin', ['Skinless chicken thigh']],
+    ['scrambled eggs made with butter', ['Scrambled egg']],
+    ['tuna packed in water', ['Tuna']],
+    ['toast, 2 slices of toast', ['Toast']],
+    ['50 g dry quinoa', ['Quinoa, uncooked']],
+    ['a cup of raw teff', ['Teff, uncooked']],
+    ['beans made from dried', ['Beans']],
     ['tuna fish', ['Tuna']],
     ['chicken or turkey soup', ['Chicken soup']],
     ['a smoothie made with 200 ml milk and a banana', ['Milk', 'Banana']],
@@ -128,6 +160,14 @@ describe('foods', () => {
 
   it('does not correct an English word into a food', () => {
     expect(listNames('soap')).toEqual([]);
+  });
+
+  it('does not take an English word for a brand', () => {
+    expect(listNames('gentle')).toEqual([]);
+  });
+
+  it('gives a Premier Protein shake about the 30 g of protein on its label', () => {
+    expect(analyzeText('a premier protein shake').items[0]?.proteinG).toBeCloseTo(30, -1);
   });
 
   it('takes rice as cooked', () => {
@@ -158,6 +198,29 @@ describe('exclusions', () => {
     const [withoutCheese] = analyzeText('cheeseburger no cheese').items;
 
     expect(withoutCheese?.kcal).toBeCloseTo((withCheese?.kcal ?? 0) - 71, -1);
+  });
+
+  it.each([
+    ['big mac', 'no sauce'],
+    ['BLT', 'without bacon'],
+    ['pepperoni pizza', 'no cheese'],
+    ['tuna salad', 'hold the mayo'],
+    ['chicken burrito', 'no tortilla'],
+    ['egg mcmuffin', 'no muffin'],
+  ])('lowers the energy of "%s" for "%s"', (dish, exclusion) => {
+    const [wholeDish] = analyzeText(dish).items;
+
+    const [reducedDish] = analyzeText(`${dish} ${exclusion}`).items;
+
+    expect(reducedDish?.kcal).toBeLessThan(wholeDish?.kcal ?? 0);
+  });
+
+  it('subtracts each of several parts', () => {
+    expect(listNames('cobb salad no bacon no egg')).toEqual(['Cobb salad, no bacon, no egg']);
+  });
+
+  it('subtracts nothing for a part that the dish lacks', () => {
+    expect(analyzeText('turkey sandwich, no mayo')).toEqual(analyzeText('turkey sandwich'));
   });
 
   it('logs a food that follows an exclusion', () => {

@@ -5,7 +5,7 @@ import { correctSpelling } from './correctSpelling';
 import { estimateGrams } from './estimateGrams';
 import { matchFoods } from './matchFoods';
 import { mergeFillings } from './mergeFillings';
-import { removePart } from './removePart';
+import { removeParts } from './removeParts';
 import { rewriteText } from './rewriteText';
 import { shareWeights } from './shareWeights';
 import { splitPhrases } from './splitPhrases';
@@ -22,7 +22,8 @@ function createItem(mention: Mention, index: FoodIndex): FoodItem {
   const { food } = mention.name;
   const grams = estimateGrams(food, mention.quantity) * mention.eatenShare;
   const item = createFoodItem(food, Math.min(grams, RANGES.foodGrams.maximum));
-  return mention.excludedTerms.reduce((rest, term) => removePart(rest, food, term, index), item);
+  const isDish = index.includedPartsByGroup.has(food.group);
+  return isDish ? removeParts(item, mention.excludedTerms, index) : item;
 }
 
 function findMentions(text: string, index: FoodIndex): Mentions {

@@ -1,13 +1,15 @@
 import { isRemark } from './isRemark';
 import { findEverydayMatch, isFlavour, isIncluded, type Match } from './matchFoods';
 import { resolveQuantity } from './resolveQuantity';
-import { hasAmount, type Phrase, type Quantity } from './splitPhrases';
+import { hasAmount, isBare, type Phrase, type Quantity } from './splitPhrases';
 import { isContentWord, type Token } from './tokenize';
 import {
   ADDED_MILK_GRAMS,
   ASSEMBLED_GROUPS,
+  COOKED_IN_FAT_GROUPS,
   WHOLE_FOOD_GROUPS,
 } from '../../../content/foods/foodGroups';
+import { COOKING_MEDIA } from '../../../content/foods/vocabulary';
 import { isLiquid, type FoodName } from '../foods/food';
 import type { FoodIndex } from '../foods/foodIndex';
 
@@ -26,20 +28,45 @@ function isWholeFood({ food }: FoodName): boolean {
   return food.group !== null && WHOLE_FOOD_GROUPS.includes(food.group);
 }
 
+function isAttached({ link }: Phrase): boolean {
+  return link === 'with' || link === 'ingredient';
+}
+
+function isCookingMedium(phrase: Phrase, { food, headTerm, terms }: FoodName): boolean {
+  // "With butter" or "with olive oil" is a topping; unnamed oil is for cooking.
+  const isUnnamedOil = headTerm === 'oil' && terms.length === 1;
+  return (
+    (phrase.link === 'ingredient' || (isUnnamedOil && phrase.link === 'with')) &&
+    !hasAmount(phrase.quantity) &&
+    COOKING_MEDIA.includes(headTerm) &&
+    food.group !== 'nuts'
+  );
+}
+
 /** Turns matches into mentions and unmatched phrases, from left to right. */
 class MentionCollector {
   readonly mentions: Mention[] = [];
   readonly unmatchedPhrases: string[] = [];
   /** The last mention, until an unrecognised food follows it. */
   private subject: Mention | undefined;
+  /** The last mention that "with" or "made of" does not attach to another. */
+  private dish: Mention | undefined;
+  /** The first phrase of the remark that is being read. */
+  private remark: Phrase | undefined;
 
   constructor(private readonly index: FoodIndex) {}
 
-  collect(match: Match, isLastFood: boolean): void {
+  collect(match: Match, isInList: boolean): void {
     const [phrase] = match.phrases;
     if (!phrase) return;
-    if (match.name && this.subject && isRemark(phrase, match.name, this.subject, isLastFood))
-      this.reportWords(phrase.words.filter(isContentWord));
+    if (!this.continuesRemark(phrase)) {
+      const startsRemark =
+        match.name && this.subject && isRemark(phrase, match.name, this.subject, isInList);
+      this.remark = startsRemark ? phrase : undefined;
+    }
+
+    if (this.remark)
+      this.reportWords(match.phrases.flatMap(({ words }) => words.filter(isContentWord)));
     else if (match.name) this.collectFood(match, match.name);
     else if (phrase.link === 'without')
       this.subject?.excludedTerms.push(...phrase.words.map(({ term }) => term));
@@ -47,9 +74,17 @@ class MentionCollector {
     else this.amendSubject(phrase.quantity);
   }
 
+  /** A remark after a comma runs on through the bare foods that it lists. */
+  private continuesRemark(phrase: Phrase): boolean {
+    const isListed = isAttached(phrase) || phrase.link === 'list';
+    return this.remark?.link === 'comma' && isListed && isBare(phrase.quantity);
+  }
+
   private collectUnknown({ words, quantity }: Phrase): void {
     this.reportWords(words.filter(isContentWord));
-    if (hasAmount(quantity) || quantity.hasArticle) this.subject = undefined;
+    if (isBare(quantity)) return;
+    this.subject = undefined;
+    this.dish = undefined;
   }
 
   private reportWords(words: readonly Token[]): void {
@@ -69,11 +104,43 @@ class MentionCollector {
 
   /** A food with no amount that was already named refers back: "tea, and sugar to sweeten my tea". */
   private isRepeated(name: FoodName, quantity: Quantity): boolean {
-    if (hasAmount(quantity) || quantity.hasArticle) return false;
+    if (!isBare(quantity)) return false;
     return this.mentions.some(
       (mention) =>
         mention.name.food === name.food ||
         (name.terms.length === 1 && mention.name.headTerm === name.headTerm),
+    );
+  }
+
+  /** Drops the first naming of a food that is then measured: "chicken and rice: 100 g chicken, 150 g rice". */
+  private removeUnmeasured({ food }: FoodName): void {
+    const mentionIndex = this.mentions.findIndex(
+      ({ name, quantity }) => name.food === food && isBare(quantity),
+    );
+    if (mentionIndex !== -1) this.mentions.splice(mentionIndex, 1);
+  }
+
+  /** True for the bun of "a burger with fried egg on a bun", which the burger's figures include. */
+  private isPartOfDish(phrase: Phrase, { food, terms }: FoodName): boolean {
+    const parts = this.index.includedPartsByGroup.get(this.dish?.name.food.group ?? null);
+    return (
+      isAttached(phrase) &&
+      !hasAmount(phrase.quantity) &&
+      food.group === 'breads' &&
+      terms.every((term) => parts?.has(term))
+    );
+  }
+
+  /** Water adds nothing, and a weight or the figures of a dish already include its cooking fat. */
+  private includesCookingMedium(medium: FoodName): boolean {
+    if (!this.dish) return false;
+    const { name, quantity } = this.dish;
+    return (
+      isLiquid(medium.food) ||
+      quantity.grams !== undefined ||
+      name.terms.includes('fried') ||
+      this.index.includedPartsByGroup.has(name.food.group) ||
+      COOKED_IN_FAT_GROUPS.some((group) => group === name.food.group)
     );
   }
 
@@ -85,8 +152,14 @@ class MentionCollector {
     // Powders and cereals are weighed dry, before anything is added.
     const isWeighedWhole =
       subject.quantity.grams !== undefined && dishGroup !== 'powders' && dishGroup !== 'cereals';
+    const isMashedWithMilk = dishGroup === 'potatoes' && food.group === 'milks';
     if (!hasAmount(quantity))
-      return isWeighedWhole || isLiquid(subject.name.food) || dishGroup === food.group;
+      return (
+        isWeighedWhole ||
+        isMashedWithMilk ||
+        isLiquid(subject.name.food) ||
+        dishGroup === food.group
+      );
 
     const isAssembled =
       ASSEMBLED_GROUPS.some((group) => group === dishGroup) ||
@@ -104,13 +177,20 @@ class MentionCollector {
     const subjectGroup = this.subject?.name.food.group;
     if (isAddedMilk && subjectGroup) quantity.grams = ADDED_MILK_GRAMS[subjectGroup];
 
+    if (this.isPartOfDish(phrase, name)) return;
+    if (isCookingMedium(phrase, name)) {
+      if (this.includesCookingMedium(name)) return;
+      quantity.unit = 'tsp';
+    }
     if (phrase.link === 'ingredient' && this.absorbIngredient(name, phrase.quantity)) return;
+    if (hasAmount(phrase.quantity)) this.removeUnmeasured(name);
 
     const isRepeated = this.isRepeated(name, phrase.quantity);
     this.collectLeftoverWords(match, name, quantity);
     if (isRepeated) return;
     this.subject = { name, phrase, quantity, eatenShare: 1, excludedTerms: [] };
     this.mentions.push(this.subject);
+    if (!isAttached(phrase)) this.dish = this.subject;
   }
 
   /** Words that `name` does not explain are further foods ("avocado toast") or are reported. */
@@ -134,9 +214,18 @@ export interface Mentions {
   unmatchedPhrases: string[];
 }
 
+/** Returns whether a comma or "and" introduces the next food that stands by itself. */
+function continuesList(laterMatches: readonly Match[]): boolean {
+  const nextPhrase = laterMatches
+    .flatMap(({ name, phrases }) => (name ? phrases.slice(0, 1) : []))
+    .find((phrase) => !isAttached(phrase));
+  return nextPhrase?.link === 'comma' || nextPhrase?.link === 'list';
+}
+
 export function collectMentions(matches: readonly Match[], index: FoodIndex): Mentions {
   const collector = new MentionCollector(index);
-  const lastFoodMatch = matches.findLast(({ name }) => name !== null);
-  for (const match of matches) collector.collect(match, match === lastFoodMatch);
+  matches.forEach((match, matchIndex) =>
+    collector.collect(match, continuesList(matches.slice(matchIndex + 1))),
+  );
   return collector;
 }

@@ -1,4 +1,5 @@
 import type { Quantity } from './splitPhrases';
+import { CANNED_DISH_GROUPS } from '../../../content/foods/foodGroups';
 import type { PortionSize, PortionUnit } from '../../../content/foods/foodRow';
 import { isLiquid, type Food } from '../foods/food';
 
@@ -26,11 +27,14 @@ const FIXED_GRAMS: Partial<Record<PortionUnit, number>> = {
   splash: 30,
   handful: 30,
   shot: 42,
+  sleeve: 110,
 };
 const LIQUID_GRAMS: Partial<Record<PortionUnit, number>> = { can: 355, bottle: 500 };
 
 const LIQUID_CUP_GRAMS = 240;
 const SOLID_CUP_GRAMS = 150;
+const DISH_CAN_GRAMS = 400;
+const MAX_CANDY_PIECE_GRAMS = 12;
 const MAX_SLICE_GRAMS = 30;
 /** A count with no unit that comes to more than this is a weight: "150 chicken". */
 const MAX_COUNTED_GRAMS = 2500;
@@ -45,11 +49,15 @@ function getCupGrams(food: Food): number {
 
 function getUnitGrams(food: Food, unit: PortionUnit): number {
   const { portions } = food;
+  if (unit === 'can' && CANNED_DISH_GROUPS.some((group) => group === food.group))
+    return portions.can ?? DISH_CAN_GRAMS;
   const cupFraction = CUP_FRACTIONS[unit];
   const knownGrams =
     portions[unit] ?? FIXED_GRAMS[unit] ?? (isLiquid(food) ? LIQUID_GRAMS[unit] : undefined);
   if (knownGrams !== undefined) return knownGrams;
   if (cupFraction !== undefined) return cupFraction * getCupGrams(food);
+  if (unit === 'piece' && food.group === 'confectionery')
+    return Math.min(portions.each ?? portions.serving, MAX_CANDY_PIECE_GRAMS);
   if (unit === 'square') return getUnitGrams(food, 'piece');
   if (unit === 'slice') return portions.piece ?? getSliceGrams(food);
   if (unit === 'piece' && portions.each === portions.serving) return portions.serving;

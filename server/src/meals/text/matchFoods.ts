@@ -2,7 +2,7 @@ import { sumBy } from '@evenweek/domain';
 
 import { hasAmount, type Phrase } from './splitPhrases';
 import { isContentWord, isFiller, type Token } from './tokenize';
-import { QUALIFIER_SUFFIXES } from '../../../content/foods/vocabulary';
+import { QUALIFIER_SUFFIXES, UNCOOKED_TERMS } from '../../../content/foods/vocabulary';
 import { isLiquid, type FoodName } from '../foods/food';
 import { mayNameFood, type FoodIndex } from '../foods/foodIndex';
 
@@ -38,6 +38,8 @@ const SCORES = {
   /** A term that only describes preparation, such as "fried", counts for less than a noun. */
   fillerTerm: 0.7,
   rareDescriptor: 0.9,
+  /** "Raw" or "dry", which outweighs the penalty of a form that is seldom eaten. */
+  stateDescriptor: 0.5,
   commonDescriptor: 0.25,
   fillerDescriptor: 0.04,
   absentDescriptor: -0.03,
@@ -71,6 +73,7 @@ export function isIncluded(term: string, name: FoodName, index: FoodIndex): bool
 
 function scoreDescriptor(descriptor: string, terms: Set<string>, index: FoodIndex): number {
   if (!terms.has(descriptor)) return SCORES.absentDescriptor;
+  if (UNCOOKED_TERMS.includes(descriptor)) return SCORES.stateDescriptor;
   if (isFiller(descriptor)) return SCORES.fillerDescriptor;
   return index.everydayTermCounts.has(descriptor) ? SCORES.commonDescriptor : SCORES.rareDescriptor;
 }
@@ -97,6 +100,8 @@ function scoreHeadPhrase(phrase: Phrase, name: FoodName, index: FoodIndex): numb
   const isReordered =
     !name.hasConnector &&
     name.terms.some((term) => terms.indexOf(term) > terms.lastIndexOf(name.headTerm));
+  // "A cup of peanut butter" is not a peanut butter cup.
+  if (isReordered && name.headTerm === 'cup') return -Infinity;
   const lacksConnector = name.hasConnector && name.terms.every((term) => terms.includes(term));
   const partCount = terms.filter(
     (term) =>
@@ -127,8 +132,9 @@ function scoreJoinedPhrase(
     ({ term }) => name.terms.includes(term) && !seenTerms.has(term),
   );
   const foodWords = phrase.words.filter((token) => isFoodWord(token, index));
-  if (isAfterHead && foodWords.length === 0 && newWords.length === 0) return SCORES.remark;
   for (const { term } of newWords) seenTerms.add(term);
+  // A phrase with no food may still qualify the one before it: "chicken thigh, no skin".
+  if (isAfterHead && foodWords.length === 0) return SCORES.remark;
 
   const isDish = index.includedPartsByGroup.has(name.food.group);
   const isIngredient = isAfterHead && phrase.link === 'ingredient';
@@ -195,6 +201,12 @@ export function findEverydayMatch(phrases: Phrase[], index: FoodIndex): Match {
   return findBestName(phrases, index.everydayNamesByHeadTerm, index);
 }
 
+/** USDA capitalises brands, some of which are ordinary words: "gentle" is not GENTLE infant formula. */
+function isMistakenForBrand({ words }: Phrase, { food, headTerm }: FoodName): boolean {
+  const isTypedInLowerCase = words.every(({ text }) => text === text.toLowerCase());
+  return isTypedInLowerCase && food.name.includes(headTerm.toUpperCase());
+}
+
 /** Prefers a USDA food only when it explains a word that no everyday food has: "chicken gizzard". */
 function findPhraseMatch(phrase: Phrase, index: FoodIndex): Match {
   const everydayMatch = findEverydayMatch([phrase], index);
@@ -208,7 +220,9 @@ function findPhraseMatch(phrase: Phrase, index: FoodIndex): Match {
   const isExplained = (term: string): boolean => isIncluded(term, name, index);
   // With no amount, a partial match is more often an idiom than a food.
   const isPlausible =
-    everydayMatch.name !== null || hasAmount(phrase.quantity) || contentTerms.every(isExplained);
+    everydayMatch.name !== null ||
+    hasAmount(phrase.quantity) ||
+    (contentTerms.every(isExplained) && !isMistakenForBrand(phrase, name));
   const isBetter =
     usdaMatch.score > everydayMatch.score && rareTerms.some(isExplained) && isPlausible;
   return isBetter ? usdaMatch : everydayMatch;
@@ -218,9 +232,14 @@ function isExcluded({ link }: Phrase): boolean {
   return link === 'without' || link === 'alternative';
 }
 
+/** "A side salad" is never the salad in a burger. */
+function isSideDish({ words }: Phrase): boolean {
+  return words.some(({ term }) => term === 'side');
+}
+
 function canJoinPrevious(phrase: Phrase, index: FoodIndex): boolean {
   const { link, quantity } = phrase;
-  if (hasAmount(quantity)) return false;
+  if (hasAmount(quantity) || isSideDish(phrase)) return false;
   if (link === 'separate' || link === 'remark')
     return !phrase.words.some((token) => mayNameFood(token, index));
   return link === 'with' || link === 'ingredient' || !quantity.hasArticle;

@@ -1,5 +1,5 @@
 import { findEverydayMatch } from './matchFoods';
-import { hasAmount, type Phrase } from './splitPhrases';
+import { isBare, type Phrase } from './splitPhrases';
 import type { Token } from './tokenize';
 import { FILLED_GROUPS, FILLING_GROUPS } from '../../../content/foods/foodGroups';
 import type { FoodGroup } from '../../../content/foods/foodRow';
@@ -11,16 +11,12 @@ function namesFoodOf(groups: readonly FoodGroup[], words: Token[], index: FoodIn
   return group !== undefined && group !== null && groups.includes(group);
 }
 
-function isBare({ quantity }: Phrase): boolean {
-  return !hasAmount(quantity) && !quantity.hasArticle;
-}
-
 /** True for the last phrase of "ham and tomato sandwich": a filling, then a dish. */
 function endsFillingList(phrase: Phrase, index: FoodIndex): boolean {
   const words = phrase.words.filter((token) => mayNameFood(token, index));
   return (
     phrase.link === 'list' &&
-    isBare(phrase) &&
+    isBare(phrase.quantity) &&
     namesFoodOf(FILLED_GROUPS, words, index) &&
     namesFoodOf(FILLING_GROUPS, words.slice(0, 1), index)
   );
@@ -43,7 +39,7 @@ export function mergeFillings(phrases: readonly Phrase[], index: FoodIndex): Phr
       if (!isListOpen || !isFilling(previous, index)) break;
       mergedPhrases.pop();
       dish = { ...previous, words: [...previous.words, ...dish.words] };
-      isListOpen = previous.link === 'comma' && isBare(previous);
+      isListOpen = previous.link === 'comma' && isBare(previous.quantity);
     }
     mergedPhrases.push(dish);
   }

@@ -38,6 +38,9 @@ export function resolveQuantity(phrase: Phrase, name: FoodName): Quantity {
     (quantity.hasArticle || quantity.size) &&
     /[^su]s$/.test(getHeadText(phrase, name));
   const isSizeInName = words.some(({ kind, term }) => kind === 'size' && name.terms.includes(term));
+  // "A pudding cup" is a pot, unlike "a cup of pudding".
+  if (!quantity.unit && units.at(-1) === 'cup' && name.food.portions.container !== undefined)
+    return { ...quantity, unit: 'container' };
   return {
     ...quantity,
     count: isUncountedPlural(phrase, name) ? UNCOUNTED_PLURAL_COUNT : quantity.count,

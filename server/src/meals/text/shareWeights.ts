@@ -3,6 +3,7 @@ import { sumBy } from '@evenweek/domain';
 import type { Mention } from './collectMentions';
 import { hasAmount } from './splitPhrases';
 import { SIDE_DISH_GROUPS } from '../../../content/foods/foodGroups';
+import { MIXTURE_NOUNS } from '../../../content/foods/vocabulary';
 import type { FoodIndex } from '../foods/foodIndex';
 
 /** Returns the mentions that directly follow a food and have no amount of their own. */
@@ -12,15 +13,17 @@ function listFollowers(mentions: readonly Mention[], startIndex: number): Mentio
     ({ quantity, phrase }) =>
       hasAmount(quantity) ||
       quantity.hasArticle ||
-      !['list', 'with', 'ingredient'].includes(phrase.link),
+      !['list', 'comma', 'with', 'ingredient'].includes(phrase.link),
   );
   return endIndex === -1 ? rest : rest.slice(0, endIndex);
 }
 
 /** Returns those of `followers` that the weight of `weighed` includes. */
 function selectParts(weighed: Mention, followers: Mention[], index: FoodIndex): Mention[] {
+  const terms = weighed.phrase.words.map(({ term }) => term);
   const isMixture =
-    weighed.phrase.words.some(({ term }) => term === 'of') && followers[0]?.phrase.followsAnd;
+    terms.includes('of') &&
+    (followers[0]?.phrase.followsAnd || terms.some((term) => MIXTURE_NOUNS.includes(term)));
   if (isMixture) return followers;
   if (!index.includedPartsByGroup.has(weighed.name.food.group)) return [];
   return followers.filter(

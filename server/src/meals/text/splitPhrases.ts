@@ -24,6 +24,11 @@ export function hasAmount({ count, grams, unit }: Quantity): boolean {
   return count !== undefined || grams !== undefined || unit !== undefined;
 }
 
+/** Returns whether the text gives neither an amount nor an article. */
+export function isBare(quantity: Quantity): boolean {
+  return !hasAmount(quantity) && !quantity.hasArticle;
+}
+
 function isFraction(token: Token | undefined): token is Token & { value: number } {
   return (token?.kind === 'number' || token?.kind === 'multiplier') && token.value < 1;
 }
@@ -121,9 +126,10 @@ class PhraseReader {
 
   private readConnector(link: Link): void {
     const { words, quantity } = this.phrase;
-    // The comma in "a cup of hot, sweet tea" separates adjectives.
+    // The comma in "a cup of hot, sweet tea" separates adjectives; that after "a Quest bar" does not.
     const awaitsFood =
       words.length > 0 &&
+      words.at(-1)?.kind !== 'unit' &&
       !this.hasFood() &&
       (quantity.hasArticle || words.some(({ term }) => term === 'of'));
     // In "a 300 g dish made with beef", the weight is that of what follows.
@@ -195,7 +201,7 @@ function extendLinks(phrases: readonly Phrase[]): void {
     const previousLink = phrases[index - 1]?.link;
     const isListed = phrase.link === 'list' || phrase.link === 'comma';
     phrase.followsAnd = phrase.link === 'list';
-    if (!isListed || hasAmount(phrase.quantity) || phrase.quantity.hasArticle) return;
+    if (!isListed || !isBare(phrase.quantity)) return;
     if (previousLink === 'with' || previousLink === 'ingredient') phrase.link = previousLink;
   });
 }
