@@ -43,10 +43,6 @@ test('problems and photos', async ({ page, context, openApp }) => {
   await expect(page.getByText('Couldn’t identify')).toBeVisible();
   await captureScreen(page, 'meal-unidentified');
 
-  await page.getByRole('button', { name: 'Plan', exact: true }).click();
-  await captureScreen(page, 'meal-plan-picker');
-  await page.getByRole('button', { name: 'Close' }).click();
-
   await context.grantPermissions([]);
   await page.getByRole('button', { name: 'Camera' }).click();
   await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
@@ -60,8 +56,20 @@ test('problems and photos', async ({ page, context, openApp }) => {
 
   await context.setOffline(false);
   await page.getByRole('button', { name: 'Analyse photo' }).click();
-  await expect(page.getByText('Grilled salmon')).toBeVisible();
+  await expect(page.getByText('Grilled salmon', { exact: true })).toBeVisible();
   await captureScreen(page, 'meal-photo-result');
+});
+
+test('picking from the plan', async ({ page, openApp }) => {
+  await openApp({ path: '/meal/log' });
+  await page.getByRole('button', { name: 'Plan', exact: true }).click();
+  const lunch = page.getByRole('dialog').getByRole('button', { name: /Lunch/ });
+  await expect(lunch).toBeVisible();
+  await captureScreen(page, 'meal-plan-picker');
+
+  await lunch.click();
+  await expect(page.getByText('Your meal')).toBeVisible();
+  await captureScreen(page, 'meal-plan-result');
 });
 
 test('a photo without Premium', async ({ page, openApp }) => {

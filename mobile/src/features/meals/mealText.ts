@@ -8,7 +8,7 @@ interface Nutrients {
 
 const MAX_GRAMS_WITH_DECIMAL = 10;
 
-export function formatGrams(grams: number): string {
+function formatGrams(grams: number): string {
   return formatNumber(grams, grams < MAX_GRAMS_WITH_DECIMAL ? 1 : 0);
 }
 

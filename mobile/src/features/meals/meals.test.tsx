@@ -1,73 +1,18 @@
-import { createSave, type FoodItem, type MealLog } from '@evenweek/domain';
+import { createSave, type MealLog } from '@evenweek/domain';
 import { buildMealLog } from '@evenweek/domain/test';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { writeLocalValue } from '@/db/localValues';
-import type { Store } from '@/db/store';
-import { mealLogs } from '@/db/tables/meal';
-
-import { getLocalPhotoValue, listLocalPhotoIds } from './photos/localPhotos';
-import { pruneLocalPhotos } from './photos/photoUploads';
 import {
-  createMember,
-  launchApp,
-  renderApp,
-  TEST_NOW,
-  type MemberOptions,
-  type TestMember,
-  type TestUser,
-} from '../../../test/renderApp';
-
-const EGG: FoodItem = {
-  name: 'Egg',
-  grams: 100,
-  proteinG: 12,
-  fibreG: 0,
-  kcal: 176,
-  portions: [{ label: 'whole', grams: 50 }],
-};
-const TOAST: FoodItem = { name: 'Toast', grams: 25, proteinG: 3, fibreG: 1, kcal: 73 };
-const PHOTO_URL = '/media/00000000-0000-4000-8000-000000000001';
-
-type App = TestMember & { user: TestUser };
-
-function readMeals(store: Store): Promise<MealLog[]> {
-  return store.db.select().from(mealLogs);
-}
-
-async function pressButton(user: TestUser, name: string | RegExp): Promise<void> {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
-async function replaceText(user: TestUser, label: string, text: string): Promise<void> {
-  const input = await screen.findByLabelText(label);
-  await user.clear(input);
-  await user.type(input, text);
-}
-
-async function openLogMeal(
-  options: MemberOptions & { url?: string; canAnalyzePhotos?: boolean } = {},
-): Promise<App> {
-  const { url = '/meal/log', canAnalyzePhotos = false } = options;
-  const member = await createMember(options);
-  member.services.setRoute('GET /capabilities', { data: { canAnalyzePhotos } });
-  member.services.setRoute('POST /analyze/text', {
-    data: { items: [EGG, TOAST], unmatchedPhrases: [] },
-  });
-  member.services.setRoute('POST /media', { data: { url: PHOTO_URL } });
-  return { ...member, user: await launchApp(member.services, url) };
-}
-
-async function describeMeal(user: TestUser): Promise<void> {
-  await user.type(await screen.findByLabelText(/^What did you eat/), 'eggs');
-  await pressButton(user, 'Find foods');
-}
-
-async function saveMeal({ user, store }: App): Promise<MealLog[]> {
-  await pressButton(user, 'Save');
-  await screen.findByText(/^Meal saved/);
-  return readMeals(store);
-}
+  describeMeal,
+  EGG,
+  openLogMeal,
+  pressButton,
+  readMeals,
+  replaceText,
+  saveMeal,
+  type App,
+} from '../../../test/mealScreens';
+import { launchApp, renderApp } from '../../../test/renderApp';
 
 describe('the result', () => {
   async function openResult(options?: Parameters<typeof openLogMeal>[0]): Promise<App> {
@@ -134,6 +79,17 @@ describe('the result', () => {
       grams: 100,
       proteinG: 14,
     });
+  });
+
+  it('offers no portions for a food whose weight was cleared', async () => {
+    const { user } = await openResult();
+    await pressButton(user, /^Egg, /);
+    await pressButton(user, 'Edit figures');
+    await user.clear(await screen.findByLabelText('Weight'));
+
+    await pressButton(user, 'Done');
+
+    expect(screen.queryByRole('button', { name: 'Larger portion' })).toBeNull();
   });
 
   it('removes a food', async () => {
@@ -207,51 +163,6 @@ describe('describing a meal', () => {
   });
 });
 
-describe('photos', () => {
-  it('analyses a photo as soon as it is taken', async () => {
-    const app = await openLogMeal({ canAnalyzePhotos: true });
-    app.services.setRoute('POST /analyze/photo', { data: { items: [EGG], unmatchedPhrases: [] } });
-
-    await pressButton(app.user, 'Camera');
-
-    expect(await saveMeal(app)).toMatchObject([{ source: 'photo', photoUrl: PHOTO_URL }]);
-  });
-
-  it('keeps the photo with a described meal when the server has no vision model', async () => {
-    const app = await openLogMeal();
-    await pressButton(app.user, 'Camera');
-    await screen.findByText('Add a few words');
-    await describeMeal(app.user);
-
-    await saveMeal(app);
-
-    await waitFor(async () =>
-      expect(await readMeals(app.store)).toMatchObject([{ photoUrl: PHOTO_URL }]),
-    );
-  });
-
-  it('offers the settings when the camera is denied', async () => {
-    const { user, services } = await openLogMeal();
-    services.setPhotoPickResult({ status: 'denied' });
-
-    await pressButton(user, 'Camera');
-
-    expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
-  });
-
-  it('prunes the photo of a deleted meal, but not one that waits for upload', async () => {
-    const { store } = await createMember({
-      records: [createSave('mealLog', buildMealLog({ id: 'waiting', eatenAtMs: 0 }))],
-    });
-    await writeLocalValue(store, getLocalPhotoValue('waiting'), '/9j/');
-    await writeLocalValue(store, getLocalPhotoValue('deleted'), '/9j/');
-
-    await pruneLocalPhotos(store, Date.parse(TEST_NOW));
-
-    expect(await listLocalPhotoIds(store.db)).toEqual(['waiting']);
-  });
-});
-
 describe('logging offline', () => {
   const satay = buildMealLog({
     title: 'Satay',
@@ -305,6 +216,30 @@ describe('logging offline', () => {
 
     const meal = (await saveMeal(app)).find(({ title }) => title === 'Bar');
     expect(meal?.items).toMatchObject([{ proteinG: 20.5, fibreG: null, kcal: 210 }]);
+  });
+});
+
+describe('picking from the plan', () => {
+  async function pickLunch({ user }: App): Promise<void> {
+    await pressButton(user, 'Plan');
+    await pressButton(user, /Lunch · \d+ min/);
+  }
+
+  it('saves the planned meal with its catalogue id', async () => {
+    const app = await openLogMeal({ isPremium: false });
+
+    await pickLunch(app);
+
+    expect(await saveMeal(app)).toMatchObject([{ source: 'plan', mealId: expect.any(String) }]);
+  });
+
+  it('marks the planned meal as eaten', async () => {
+    const app = await openLogMeal();
+    await pickLunch(app);
+
+    await saveMeal(app);
+
+    expect(await screen.findByText('Lunch · eaten')).toBeOnTheScreen();
   });
 });
 

@@ -9,6 +9,7 @@ import { StyleSheet, type TextInput } from 'react-native';
 
 import { isConnectionError, useApi } from '@/api/client';
 import { Button, Column, Divider, EmptyState, LoadingState, TextBox } from '@/design';
+import { useDebouncedText } from '@/features/forms/useDebouncedText';
 
 import { MealRow } from '../MealRow';
 
@@ -21,15 +22,6 @@ interface FoodSearchProps {
   initialQuery?: string;
   onPick: (item: FoodItem) => void;
   onEnterManually: (name: string) => void;
-}
-
-function useDebouncedText(text: string): string {
-  const [debouncedText, setDebouncedText] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedText(text), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return debouncedText;
 }
 
 function SearchResults({
@@ -98,7 +90,7 @@ export function FoodSearch({
   onEnterManually,
 }: FoodSearchProps): ReactNode {
   const [text, setText] = useState(initialQuery.slice(0, MAX_NAME_LENGTH));
-  const query = useDebouncedText(text.trim());
+  const query = useDebouncedText(text.trim(), TYPING_PAUSE_MS);
   const inputRef = useRef<TextInput>(null);
 
   useEffect(() => {

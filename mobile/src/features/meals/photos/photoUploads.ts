@@ -1,6 +1,6 @@
 import { createSave, DAY_MS } from '@evenweek/domain';
 
-import type { ApiClient, ResponseBody } from '@/api/client';
+import { hasErrorCode, type ApiClient, type ResponseBody } from '@/api/client';
 import { readLocalValue } from '@/db/localValues';
 import type { Store } from '@/db/store';
 import type { Photos } from '@/services/photos/types';
@@ -38,12 +38,19 @@ export async function uploadLocalPhoto(
   return response.data.url;
 }
 
+/** A photo that the server cannot read stays on the phone, and must not block those after it. */
+function skipRefusedPhoto(error: unknown): null {
+  if (hasErrorCode(error, 'invalid_image')) return null;
+  throw error;
+}
+
 /** Uploads the photo of each saved meal that has no `photoUrl` yet. */
 export async function uploadPendingPhotos(dependencies: UploadDependencies): Promise<void> {
   const { store } = dependencies;
   for (const id of await listLocalPhotoIds(store.db)) {
     if ((await readMealLog(store.db, id))?.photoUrl !== null) continue;
-    const photoUrl = await uploadLocalPhoto(dependencies, id);
+    const photoUrl = await uploadLocalPhoto(dependencies, id).catch(skipRefusedPhoto);
+    if (photoUrl === null) continue;
     await store.writeRecords(async (transaction) => {
       // The meal can be edited or deleted, or lose its photo, during the upload.
       const mealLog = await readMealLog(transaction, id);

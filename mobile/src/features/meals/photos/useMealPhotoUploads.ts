@@ -13,7 +13,7 @@ function reportFailure(error: unknown): void {
   if (!(error instanceof ApiError)) showUnexpectedError(error);
 }
 
-/** Uploads the photos of saved meals after a save, on reconnection and on return to the app. Mount it once. */
+/** Uploads the photos of saved meals at launch, after a save, on reconnection and on return to the app. Mount it once. */
 export function useMealPhotoUploads(): void {
   const store = useStore();
   const api = useApi();
@@ -24,6 +24,7 @@ export function useMealPhotoUploads(): void {
     function enqueueUploads(): void {
       queue = queue.then(() => uploadPendingPhotos({ store, api, photos })).catch(reportFailure);
     }
+    enqueueUploads();
     const unsubscribeStore = store.subscribe(
       ({ topics, isLocalWrite }) => isLocalWrite && topics.has('mealLog') && enqueueUploads(),
     );

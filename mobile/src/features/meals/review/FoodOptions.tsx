@@ -95,7 +95,9 @@ export function FoodOptions({
 }: FoodOptionsProps): ReactNode {
   return (
     <Column gap="md" style={styles.options}>
-      <PortionPicker key={item.base.name} item={item} onGramsChange={onGramsChange} />
+      {item.base.grams > 0 && (
+        <PortionPicker key={item.base.name} item={item} onGramsChange={onGramsChange} />
+      )}
       <Row isWrapping>
         <Chip
           label="Change"

@@ -17,6 +17,8 @@ import { formatNutrients } from '../mealText';
 import { NutrientLine } from '../NutrientLine';
 
 const GRAMS_BOX_WIDTH = 94;
+/** With less room than this, the grams box moves below the name. */
+const MIN_NAME_WIDTH = 100;
 const MAX_BOX_SCALE = 1.5;
 
 interface FoodRowProps {
@@ -46,13 +48,13 @@ export function FoodRow({
 
   return (
     <Column gap="xs" style={styles.food}>
-      <Row gap="md">
+      <Row gap="md" isWrapping>
         <Touchable
           accessibilityLabel={`${name}, ${formatNutrients(eatenItem)}`}
           aria-expanded={isExpanded}
           onPress={onToggle}
           pressedScale={0.99}
-          style={styles.summary}
+          style={[styles.summary, { minWidth: MIN_NAME_WIDTH * fontScale }]}
         >
           <Text variant="bodyStrong">{name}</Text>
           <Row gap="xxs">

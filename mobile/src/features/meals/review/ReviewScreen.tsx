@@ -10,7 +10,7 @@ import { FavouriteButton } from './FavouriteButton';
 import { FoodList } from './FoodList';
 import { EatenShareCard, MealDetailsCard } from './MealDetailsCard';
 import { MealImpactCard } from './MealImpactCard';
-import { createMealInput, findSaveProblem, listEatenItems } from './resolveReview';
+import { createMealInput, findSaveProblem, getReviewTitle, listEatenItems } from './resolveReview';
 import type { MealDraft, MealReview, UpdateDraft } from '../mealDraft';
 import { deleteLocalPhoto } from '../photos/localPhotos';
 import { MealPhoto } from '../photos/MealPhoto';
@@ -82,7 +82,12 @@ export function ReviewScreen({
           onRemove={() => updateDraft({ hasPhoto: false, photoUrl: null })}
         />
       )}
-      <MealImpactCard mealLogId={draft.id} date={date} items={listEatenItems(review)} />
+      <MealImpactCard
+        mealLogId={draft.id}
+        title={getReviewTitle(review)}
+        date={date}
+        items={listEatenItems(review)}
+      />
       <FoodList review={review} onChange={updateReview} />
       <EatenShareCard review={review} onChange={updateReview} />
       <MealDetailsCard
