@@ -71,6 +71,8 @@ test('grocery list', async ({ page, openApp }) => {
   await page.getByRole('checkbox').nth(3).click();
   await page.getByLabel('Add your own item').fill('Peppermint tea');
   await page.getByRole('button', { name: 'Add item' }).click();
+  await expect(page.getByText('Peppermint tea')).toBeVisible();
+  await expect(page.getByText(/^2 of \d+ ticked off/)).toBeVisible();
   await captureScreen(page, 'grocery');
   await page
     .getByRole('heading', { name: 'Bakery' })

@@ -12,22 +12,23 @@ export const MAX_WEEKLY_MAIN_COUNT = 2;
 
 /** Costs of a portion, for each slot share by which it misses its goal. */
 const PORTION_COSTS = {
-  energyDeviation: 3.6,
+  energyDeviation: 4.2,
   proteinShortfall: 5,
-  /** Beyond EXCESS_TOLERANCE. Lean recipes would otherwise reach twice the target. */
-  proteinExcess: 1.1,
+  /** Beyond PROTEIN_EXCESS_TOLERANCE. Lean recipes would otherwise reach twice the target. */
+  proteinExcess: 2,
   proteinOverLimit: 6,
   /** With a limit, a small shortfall is safer than an excess. */
   proteinUnderLimit: 1,
   fibreShortfall: 0.5,
   lutealFibreShortfall: 1.2,
-  /** Beyond EXCESS_TOLERANCE. A day of pulses would otherwise reach three times the target. */
+  /** Beyond FIBRE_EXCESS_TOLERANCE. A day of pulses would otherwise reach three times the target. */
   fibreExcess: 1.2,
   /** For each serving away from the recipe as written. */
   scaling: 0.3,
 };
 
-const EXCESS_TOLERANCE = 0.3;
+const PROTEIN_EXCESS_TOLERANCE = 0.2;
+const FIBRE_EXCESS_TOLERANCE = 0.3;
 
 /** Costs of a recipe. The last two are so high that they apply only when nothing else is left. */
 const RECIPE_COSTS = {
@@ -96,7 +97,7 @@ export function findBestPortion(
   meal: MealTemplate,
 ): Portion | null {
   const excessCost = hasProteinLimit ? PORTION_COSTS.proteinOverLimit : PORTION_COSTS.proteinExcess;
-  const proteinTolerance = hasProteinLimit ? 0 : EXCESS_TOLERANCE;
+  const proteinTolerance = hasProteinLimit ? 0 : PROTEIN_EXCESS_TOLERANCE;
   const shortfallCost = hasProteinLimit
     ? PORTION_COSTS.proteinUnderLimit
     : PORTION_COSTS.proteinShortfall;
@@ -114,7 +115,7 @@ export function findBestPortion(
       shortfallCost * Math.max(0, proteinGap) +
       excessCost * Math.max(0, -proteinGap - proteinTolerance) +
       fibreCost * Math.max(0, fibreGap) +
-      PORTION_COSTS.fibreExcess * Math.max(0, -fibreGap - EXCESS_TOLERANCE) +
+      PORTION_COSTS.fibreExcess * Math.max(0, -fibreGap - FIBRE_EXCESS_TOLERANCE) +
       PORTION_COSTS.scaling * Math.abs(servings - 1);
     if (best === null || cost < best.cost) best = { meal, servings, cost };
   }

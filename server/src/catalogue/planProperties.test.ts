@@ -3,6 +3,7 @@ import {
   listUnsavedDays,
   planWeek,
   scaleIngredients,
+  sumBy,
   sumNutrients,
   type Diet,
   type MealTemplate,
@@ -79,6 +80,12 @@ test('with up to two restrictions, 95% of days reach 90% of the protein target',
   );
 
   expect(sufficientDays.length / measuredDays.length).toBeGreaterThanOrEqual(0.95);
+});
+
+test('the mean day has at most 120% of the protein target', () => {
+  const fractionSum = sumBy(days, ({ totals, input }) => totals.proteinG / input.targets.proteinG);
+
+  expect(fractionSum / days.length).toBeLessThanOrEqual(1.2);
 });
 
 test('with up to two restrictions, no main appears more than twice in a week', () => {
