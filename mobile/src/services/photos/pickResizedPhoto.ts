@@ -25,7 +25,6 @@ async function encodePhoto(asset: ImagePickerAsset, releaseFile: ReleaseFile): P
     base64: true,
   });
   releaseFile(uri);
-  releaseFile(asset.uri);
   if (!base64) throw new Error('saveAsync returned no base64 data');
   return base64;
 }
@@ -42,7 +41,8 @@ export async function pickResizedPhoto(
     const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
     const [asset] = (await launchPicker({ mediaTypes: ['images'] })).assets ?? [];
     if (!asset) return { status: 'cancelled' };
-    return { status: 'picked', jpegBase64: await encodePhoto(asset, releaseFile) };
+    const jpegBase64 = await encodePhoto(asset, releaseFile).finally(() => releaseFile(asset.uri));
+    return { status: 'picked', jpegBase64 };
   } catch {
     return { status: 'failed' };
   }

@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import Utensils from 'lucide-react-native/icons/utensils';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useStore } from '@/db/store';
@@ -19,6 +19,7 @@ export function DiaryRow({ mealLog }: { mealLog: MealLog }): ReactNode {
   const store = useStore();
   const { id, title, photoUrl, eatenAtMs } = mealLog;
   const photoSource = useMealPhotoSource(id, photoUrl);
+  const [failedUri, setFailedUri] = useState<string>();
   return (
     <MealRow
       title={title}
@@ -26,11 +27,12 @@ export function DiaryRow({ mealLog }: { mealLog: MealLog }): ReactNode {
       nutrients={mealLog}
       onPress={() => router.push({ pathname: '/meal/log', params: { id } })}
       leading={
-        photoSource ? (
+        photoSource && photoSource.uri !== failedUri ? (
           <Image
             source={photoSource}
             accessibilityLabel="Photo of the meal"
             cachePolicy="memory"
+            onError={() => setFailedUri(photoSource.uri)}
             style={styles.thumbnail}
           />
         ) : (

@@ -1,11 +1,12 @@
 import { Image, type ImageSource } from 'expo-image';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useApi } from '@/api/client';
 import { useLocalValue } from '@/db/localValues';
-import { createThemedStyles, IconButton, RADIUS, SPACING } from '@/design';
+import { createThemedStyles, Icon, IconButton, RADIUS, SPACING, Text } from '@/design';
 
 import { getLocalPhotoValue } from './localPhotos';
 
@@ -33,14 +34,23 @@ interface MealPhotoProps {
 export function MealPhoto({ mealLogId, photoUrl, onRemove }: MealPhotoProps): ReactNode {
   const styles = useStyles();
   const source = useMealPhotoSource(mealLogId, photoUrl);
+  const [failedUri, setFailedUri] = useState<string>();
   return (
     <View style={styles.frame}>
-      <Image
-        source={source}
-        accessibilityLabel="Photo of your meal"
-        cachePolicy="memory"
-        style={styles.image}
-      />
+      {source && source.uri === failedUri ? (
+        <View style={styles.placeholder}>
+          <Icon icon={ImageOff} color="text" />
+          <Text variant="caption">Couldn’t load this photo</Text>
+        </View>
+      ) : (
+        <Image
+          source={source}
+          accessibilityLabel="Photo of your meal"
+          cachePolicy="memory"
+          onError={() => setFailedUri(source?.uri)}
+          style={styles.image}
+        />
+      )}
       <IconButton
         icon={X}
         variant="outline"
@@ -60,5 +70,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.border,
   },
   image: { flex: 1 },
+  placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
   removeButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
 }));

@@ -1,6 +1,6 @@
 import { createSave } from '@evenweek/domain';
 import { buildMealLog } from '@evenweek/domain/test';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { writeLocalValue } from '@/db/localValues';
 import type { Store } from '@/db/store';
@@ -81,6 +81,20 @@ describe('photos', () => {
     await launchApp(services, '/meal/diary');
 
     await waitFor(async () => expect(await readPhotoUrls(store)).toEqual([null, PHOTO_URL]));
+  });
+
+  it('says so when a photo cannot be loaded', async () => {
+    const mealLog = buildMealLog({ photoUrl: PHOTO_URL });
+    await openLogMeal({
+      url: `/meal/log?id=${mealLog.id}`,
+      records: [createSave('mealLog', mealLog)],
+    });
+    const photo = await screen.findByLabelText('Photo of your meal');
+    await waitFor(() => expect(photo.props.source).toHaveLength(1));
+
+    fireEvent(photo, 'error', { nativeEvent: { error: 'Status 404' } });
+
+    expect(await screen.findByText('Couldn’t load this photo')).toBeOnTheScreen();
   });
 
   it('prunes the photo of a deleted meal, but not one that waits for upload', async () => {
