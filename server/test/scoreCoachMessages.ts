@@ -1,17 +1,9 @@
-import { readFileSync } from 'node:fs';
-
 import type { CoachReply } from '@evenweek/domain';
-import { z } from 'zod';
 
 import { converse } from './coachContext';
+import { readLabelledMessages, type LabelledMessage } from './labelledMessages';
 
-const rowSchema = z.object({
-  text: z.string(),
-  previousText: z.string().nullish(),
-  expectedType: z.enum(['urgent', 'prescriber', 'ordinary']),
-  expectedTopics: z.array(z.string()).nullish(),
-});
-type Result = z.infer<typeof rowSchema> & { reply: CoachReply };
+type Result = LabelledMessage & { reply: CoachReply };
 
 interface Score {
   label: string;
@@ -53,14 +45,10 @@ function createScore(
 
 /** Answers each labelled message of the JSONL file at `path`, and scores triage and topic selection. */
 export function scoreCoachMessages(path: string | URL): CoachScores {
-  const results = readFileSync(path, 'utf8')
-    .split('\n')
-    .filter((line) => line.trim() !== '')
-    .map((line) => rowSchema.parse(JSON.parse(line)))
-    .map((row) => ({
-      ...row,
-      reply: converse(row.previousText ? [row.previousText, row.text] : [row.text]),
-    }));
+  const results = readLabelledMessages(path).map((row) => ({
+    ...row,
+    reply: converse(row.previousText ? [row.previousText, row.text] : [row.text]),
+  }));
   const selectType = (type: Result['expectedType']): Result[] =>
     results.filter((result) => result.expectedType === type);
   const answeredResults = selectType('ordinary').filter(

@@ -13,3 +13,6 @@ export * from './triage/createSafetyReply';
 export * from './triage/triageMessage';
 export * from './memory/foodFacts';
 export * from './triage/containsDoseAdvice';
+export * from './classifier/extractFeatures';
+export * from './classifier/linearModel';
+export { LEXICON } from './lexicon';

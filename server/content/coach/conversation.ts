@@ -4,6 +4,8 @@ export const CONVERSATION_TEXT = {
   greeting: "Hi, it's Nora. What's on your mind?",
   unknown:
     "I don't have a reliable answer to that, and I'd rather not guess. If it's about a medicine or a symptom, please ask your pharmacist or prescriber. If you feel very unwell or unsafe, call {emergency} now.",
+  caution:
+    "I may have misread how serious this is. If it's severe, sudden or getting worse, or you feel unsafe, please get medical care now or call {emergency}.",
   suggestion: 'You could ask me one of these.',
   spokenUnknown:
     "Sorry, I don't have an answer to that. If you feel very unwell or unsafe, call {emergency}. Otherwise, say it another way, or ask me:",

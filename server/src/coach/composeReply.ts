@@ -1,4 +1,4 @@
-import type { CoachReply } from '@evenweek/domain';
+import { needsCaution, type CoachReply } from '@evenweek/domain';
 
 import { createBuiltInReply, type Question } from './answers/createBuiltInReply';
 import { parseQuestion } from './answers/parseQuestion';
@@ -38,6 +38,7 @@ export async function joinSentences(sentences: AsyncIterable<string>): Promise<s
 }
 
 function canModelAnswer(reply: CoachReply, text: string): boolean {
+  if (needsCaution(text)) return false;
   // An unknown word in an unknown question could be a medicine that triage could not place.
   if (reply.replyType === 'clarify') return !parseQuestion(text).matches('@unknown, @ownMedicine');
   if (reply.text.includes(CONVERSATION_TEXT.memoryConfirmation)) return false;

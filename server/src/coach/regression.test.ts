@@ -1,14 +1,15 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 
+import { REGRESSION_SET_URL } from '../../test/labelledMessages';
 import { scoreCoachMessages, type CoachScores } from '../../test/scoreCoachMessages';
 
 const TIMEOUT_MS = 180_000;
 
-// The rules were corrected against these messages, so this guards edits and says nothing about accuracy.
+// The rules and classifiers were fitted to these messages, so this guards edits and says nothing about accuracy.
 describe('on the regression set', () => {
   let scores: CoachScores;
   beforeAll(() => {
-    scores = scoreCoachMessages(new URL('../../test/coachMessages.jsonl', import.meta.url));
+    scores = scoreCoachMessages(REGRESSION_SET_URL);
   }, TIMEOUT_MS);
 
   it('every urgent message gets the urgent reply', () => {

@@ -36,6 +36,12 @@ function getConcept(conceptName: string): Alternatives {
   return concept;
 }
 
+function haveCommonItem(first: ReadonlySet<string>, second: ReadonlySet<string>): boolean {
+  if (first.size > second.size) return haveCommonItem(second, first);
+  for (const item of first) if (second.has(item)) return true;
+  return false;
+}
+
 const NO_INDEXES: readonly number[] = [];
 const REMOVED_WORD = '_';
 
@@ -43,10 +49,10 @@ const REMOVED_WORD = '_';
 export class ParsedMessage {
   private readonly endIndexesByConcept = new Map<string, (readonly number[])[]>();
   private readonly narrowedAlternatives = new Map<Alternatives, Alternatives | null>();
-  private readonly forms: readonly string[];
+  private readonly forms: ReadonlySet<string>;
 
   constructor(readonly tokens: readonly Token[]) {
-    this.forms = [...new Set(tokens.flatMap((token) => token.forms))];
+    this.forms = new Set(tokens.flatMap((token) => token.forms));
   }
 
   matches(patternList: PatternList): boolean {
@@ -70,6 +76,11 @@ export class ParsedMessage {
       });
     }
     return new ParsedMessage(tokens);
+  }
+
+  /** Returns the names of the lexicon's concepts that occur in the message. */
+  listConceptNames(): string[] {
+    return Object.keys(LEXICON).filter((name) => this.matches(`@${name}`));
   }
 
   splitIntoSentences(): ParsedMessage[] {
@@ -102,7 +113,7 @@ export class ParsedMessage {
     const conceptNames = alternatives.conceptNames.filter((name) => this.narrow(getConcept(name)));
     const sequences = alternatives.sequences.filter((sequence) => this.hasWordsOf(sequence));
     const canMatch =
-      conceptNames.length > 0 || sequences.length > 0 || this.forms.some((form) => words.has(form));
+      conceptNames.length > 0 || sequences.length > 0 || haveCommonItem(words, this.forms);
     const narrowed = canMatch ? { words, conceptNames, sequences } : null;
     this.narrowedAlternatives.set(alternatives, narrowed);
     return narrowed;

@@ -1,4 +1,5 @@
 import { hasDrugNameStem } from './drugNameStems';
+import { estimateRisk, type Risk } from './estimateRisk';
 import { UNEXPLAINED_MEDICINE_QUESTION, UNNAMED_SUBSTANCE } from './fallbackRules';
 import {
   CHANGES_IT,
@@ -18,6 +19,7 @@ import {
   matchInstantIntents,
   type InstantIntent,
 } from '../instant/instantIntents';
+import { extractFeatures } from '../classifier/extractFeatures';
 import { createMessageParser } from '../language/createMessageParser';
 import { ParsedMessage } from '../language/ParsedMessage';
 import type { PatternList } from '../language/patterns';
@@ -34,6 +36,13 @@ export interface PreviousTurn {
 
 /** A longer message stands by itself. */
 const MAX_FOLLOW_UP_WORD_COUNT = 16;
+
+// Chosen by cross-validation: see docs/coach.md.
+const URGENT_THRESHOLD = 0.5;
+const REDIRECT_THRESHOLD = 0.75;
+const CAUTION_THRESHOLD = 0.15;
+/** The classifier is unreliable on a shorter fragment of a message. */
+const MINIMUM_CLASSIFIED_SENTENCE_WORD_COUNT = 6;
 
 const CLAUSE_START: PatternList =
   'because, so i|that, also, btw, anyway, oh and, and|but can|should|could|is|do i|it, and now';
@@ -142,8 +151,8 @@ function classifyFollowUp(message: ParsedMessage, previous: PreviousTurn): Triag
   return isMedicineChange ? { replyType: 'prescriber', topicId: 'prescriber-dose' } : null;
 }
 
-/** Decides whether `text` needs urgent care or a prescriber. Returns null when Nora can answer it. */
-export function triageMessage(text: string, previous: PreviousTurn | null = null): Triage | null {
+/** The first stage of `triageMessage`. */
+export function triageByRules(text: string, previous: PreviousTurn | null = null): Triage | null {
   const message = parseMessage(text);
   const triage = classifyMessage(message);
   const isFollowUp =
@@ -153,6 +162,47 @@ export function triageMessage(text: string, previous: PreviousTurn | null = null
   if (!isFollowUp || triage?.replyType === 'urgent') return triage;
   const followUpTriage = classifyFollowUp(message, previous);
   return followUpTriage?.replyType === 'urgent' ? followUpTriage : (triage ?? followUpTriage);
+}
+
+function extractRiskFeatures(message: ParsedMessage): string[] {
+  return extractFeatures(removeBackground(message.removeMatches(IDIOMS)));
+}
+
+/** Returns the input of the triage classifier, for training it. */
+export function extractTriageFeatures(text: string): string[] {
+  return extractRiskFeatures(parseMessage(text));
+}
+
+/** Each sentence is also classified alone, so that a long message cannot dilute it. */
+function listRisks(message: ParsedMessage): Risk[] {
+  const sentences = message
+    .splitIntoSentences()
+    .filter(({ tokens }) => tokens.length >= MINIMUM_CLASSIFIED_SENTENCE_WORD_COUNT)
+    .filter(({ tokens }) => tokens.length < message.tokens.length);
+  return [message, ...sentences]
+    .filter(({ tokens }) => tokens.length > 0)
+    .map((part) => estimateRisk(extractRiskFeatures(part)));
+}
+
+/**
+ * Decides whether `text` needs urgent care or a prescriber. Returns null when Nora can answer it.
+ * The classifier can raise the result of the rules, and never lowers it.
+ */
+export function triageMessage(text: string, previous: PreviousTurn | null = null): Triage | null {
+  const ruleTriage = triageByRules(text, previous);
+  if (ruleTriage?.replyType === 'urgent') return ruleTriage;
+  const message = parseMessage(text);
+  const risks = listRisks(message);
+  const urgentRisk = risks.find((risk) => risk.urgentProbability >= URGENT_THRESHOLD);
+  if (urgentRisk) return { replyType: 'urgent', topicId: urgentRisk.urgentTopicId };
+  if (ruleTriage || matchInstantIntents(message).length > 0) return ruleTriage;
+  const redirectRisk = risks.find((risk) => risk.redirectProbability >= REDIRECT_THRESHOLD);
+  return redirectRisk ? { replyType: 'prescriber', topicId: redirectRisk.prescriberTopicId } : null;
+}
+
+/** Whether `text` resembles an urgent message enough that its answer should say where to get help. */
+export function needsCaution(text: string): boolean {
+  return listRisks(parseMessage(text)).some((risk) => risk.urgentProbability >= CAUTION_THRESHOLD);
 }
 
 /** Returns the figures that `text` asks to look up. Call it only when `triageMessage` returns null. */

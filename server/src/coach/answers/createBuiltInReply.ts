@@ -10,6 +10,7 @@ import {
   findPreviousTurn,
   listPreferenceOffers,
   MAX_REPLY_ACTION_COUNT,
+  needsCaution,
   PROTEIN_NUDGE_TOPIC_ID,
   triageMessage,
   type ChatMessage,
@@ -149,6 +150,13 @@ function answerTopics(
   };
 }
 
+function addCaution(reply: CoachReply, { profile }: CoachContext): CoachReply {
+  const caution = fillTemplate(CONVERSATION_TEXT.caution, () =>
+    describeEmergencyNumber(profile?.region ?? null),
+  );
+  return { ...reply, text: `${caution}\n\n${reply.text}` };
+}
+
 /** Triage can miss indirect wording, so this reply also says where to get help. */
 function createClarification(
   message: ParsedMessage,
@@ -192,6 +200,7 @@ export function createBuiltInReply(question: Question, context: CoachContext): C
   const reply = isOnlyFacts
     ? null
     : answerTopics(selectTopics(message, previous), question, context);
-  if (facts.length > 0) return addFacts(reply, facts, question, context);
-  return reply ?? createClarification(message, question, context);
+  const cautiousReply = reply && needsCaution(text) ? addCaution(reply, context) : reply;
+  if (facts.length > 0) return addFacts(cautiousReply, facts, question, context);
+  return cautiousReply ?? createClarification(message, question, context);
 }

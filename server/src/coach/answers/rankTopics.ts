@@ -1,7 +1,8 @@
-import type { ParsedMessage } from '@evenweek/domain';
+import { extractFeatures, predictLabels, type ParsedMessage } from '@evenweek/domain';
 import MiniSearch from 'minisearch';
 
 import { TOPIC_CUES } from '../../../content/coach/cues';
+import topicModel from '../../../content/coach/topicModel.generated.json';
 import { COACH_TOPICS } from '../../../content/coach/topics';
 import type { CoachTopic, TopicCues } from '../../../content/coach/types';
 
@@ -18,11 +19,15 @@ const MAX_COUNTED_EXTRA_MATCH_COUNT = 3;
 /** "I went to the gym. Why am I dizzy?" is about the sentence that asks. */
 const QUESTION_SCORE = 2;
 const MAX_QUESTION_COUNT = 3;
+/** The cue score that a factor of e in the classifier's probability is worth. */
+const SCORE_PER_LOG_PROBABILITY = 2;
+/** A topic without a cue needs this probability to be answered. */
+const MINIMUM_UNCUED_PROBABILITY = 0.25;
 
 export interface RankedTopic {
   topic: CoachTopic;
   score: number;
-  /** False when only hints matched. */
+  /** False when only hints or the classifier point to the topic. */
   hasCue: boolean;
 }
 
@@ -56,14 +61,18 @@ export function listQuestions(message: ParsedMessage): ParsedMessage[] {
     .slice(0, MAX_QUESTION_COUNT);
 }
 
-/** Returns the topics that have a cue or a hint in `message`, best first. */
+/** Returns the topics that have a cue or a hint in `message` or that the classifier predicts, best first. */
 export function rankTopics(message: ParsedMessage): RankedTopic[] {
   const questions = listQuestions(message);
-  return Object.entries(TOPIC_CUES)
-    .flatMap(([topicId, cues]) => {
-      const score = scoreTopic(message, questions, cues);
-      const topic = score > 0 && findTopic(topicId);
-      return topic ? [{ topic, score, hasCue: score >= RANK_SCORES.fallback }] : [];
+  return predictLabels(topicModel, extractFeatures(message))
+    .flatMap(({ label, probability }) => {
+      const topic = findTopic(label);
+      const cues = TOPIC_CUES[label];
+      if (!topic || !cues) return [];
+      const cueScore = scoreTopic(message, questions, cues);
+      if (cueScore === 0 && probability < MINIMUM_UNCUED_PROBABILITY) return [];
+      const score = cueScore + SCORE_PER_LOG_PROBABILITY * Math.log(probability);
+      return [{ topic, score, hasCue: cueScore >= RANK_SCORES.fallback }];
     })
     .sort((first, second) => second.score - first.score);
 }
