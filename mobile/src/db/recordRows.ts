@@ -12,8 +12,8 @@ import type { Database } from './database';
 import { RECORD_TABLES, type RecordTable } from './recordTables';
 import { recordRevisions } from './tables/local';
 
-/** Keeps a statement under SQLite's limit of 32,766 parameters. */
-export const STATEMENT_ROW_COUNT = 500;
+/** A statement is built in one task, so a larger one would hold up the screen during a long sync. */
+export const STATEMENT_ROW_COUNT = 250;
 
 export interface RecordKey {
   type: RecordType;

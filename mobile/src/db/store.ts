@@ -12,6 +12,7 @@ import { sql } from 'drizzle-orm';
 
 import type { SqlConnection } from '@/services/core/types';
 
+import { createEmitter } from '../createEmitter';
 import { createRequiredContext } from '../createRequiredContext';
 import { serializeConnection, type Database, type SerializedDatabase } from './database';
 import { migrateDatabase } from './migrateDatabase';
@@ -97,11 +98,7 @@ export async function openStore(
 ): Promise<Store> {
   const database = serializeConnection(connection);
   await migrateDatabase(database);
-  const listeners = new Set<(event: StoreEvent) => void>();
-
-  function emit(event: StoreEvent): void {
-    for (const listener of listeners) listener(event);
-  }
+  const { subscribe, emit } = createEmitter<StoreEvent>();
 
   return {
     ...database,
@@ -120,10 +117,7 @@ export async function openStore(
         });
       return undoWrites;
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
     notify: (topics) => emit({ topics: new Set(topics), isLocalWrite: false }),
   };
 }

@@ -49,3 +49,16 @@ export function refreshQueriesOnChange(store: Store, queryClient: QueryClient): 
     }
   });
 }
+
+/** Resolves once no local query is running, including those that an earlier one's result starts. */
+export async function waitForLocalQueries(queryClient: QueryClient): Promise<void> {
+  for (;;) {
+    // React Query delivers results to components in a timer of its own, which this one follows.
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    const queries = queryClient
+      .getQueryCache()
+      .findAll({ queryKey: ['local'], fetchStatus: 'fetching' });
+    if (queries.length === 0) return;
+    await Promise.allSettled(queries.map((query) => query.promise));
+  }
+}

@@ -2,6 +2,7 @@ import { getLocalDate, MINUTE_MS, type LocalDate } from '@evenweek/domain';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
+import { createEmitter } from '../createEmitter';
 import { createRequiredContext } from '../createRequiredContext';
 import type { Locale } from './core/types';
 
@@ -28,12 +29,12 @@ export function getCurrentMoment(locale: Locale): Moment {
 }
 
 export function createClock(locale: Locale): Clock {
-  const listeners = new Set<() => void>();
+  const momentChanges = createEmitter();
   let moment = getCurrentMoment(locale);
 
   function refresh(): void {
     moment = getCurrentMoment(locale);
-    for (const listener of listeners) listener();
+    momentChanges.emit();
   }
 
   function start(): () => void {
@@ -59,10 +60,7 @@ export function createClock(locale: Locale): Clock {
   }
 
   return {
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: momentChanges.subscribe,
     getSnapshot: () => moment,
     refresh,
     start,

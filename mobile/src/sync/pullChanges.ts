@@ -19,7 +19,11 @@ import { outbox } from '@/db/tables/local';
 
 import type { ChangePage, SyncTransport } from './transport';
 
-const SYNC_CURSOR: LocalValue<number> = { key: 'syncCursor', defaultValue: 0 };
+/** A version with a new record type has a new key, so it pulls again what the last version skipped. */
+const SYNC_CURSOR: LocalValue<number> = {
+  key: `syncCursor:${RECORD_TYPES.length}`,
+  defaultValue: 0,
+};
 
 /** False until this device has received everything that the account held at sign-in. */
 export const HAS_PULLED: LocalValue<boolean> = { key: 'hasPulled', defaultValue: false };
@@ -61,15 +65,18 @@ async function applyPage(transaction: Database, page: ChangePage): Promise<Recor
 /** Pulls every page after the stored cursor. Each page commits together with its cursor. */
 export async function pullChanges(store: Store, transport: SyncTransport): Promise<void> {
   const topics = new Set<Topic>();
-  let cursor = await readLocalValue(store.db, SYNC_CURSOR);
+  let request: Promise<ChangePage> | null = transport.pull(
+    await readLocalValue(store.db, SYNC_CURSOR),
+  );
   try {
-    let hasMore = true;
-    while (hasMore) {
-      const page = await transport.pull(cursor);
+    while (request) {
+      const page: ChangePage = await request;
       if (page.changes.length === 0) break;
+      // The next page downloads while this one is stored. Its failure is thrown when it is awaited.
+      request = page.hasMore ? transport.pull(page.cursor) : null;
+      request?.catch(() => undefined);
       const changes = await store.runTransaction((transaction) => applyPage(transaction, page));
       for (const change of changes) topics.add(change.type);
-      ({ cursor, hasMore } = page);
     }
   } finally {
     if (topics.size > 0) store.notify([...topics, 'outbox']);

@@ -16,6 +16,15 @@ import type { Rejection, SyncTransport } from './transport';
 /** A UTF-16 code unit takes at most 3 bytes in UTF-8; the remainder allows for the envelope. */
 const MAX_BATCH_JSON_LENGTH = MAX_PUSH_BYTE_COUNT / 4;
 
+async function hasQueuedEntries(db: Database): Promise<boolean> {
+  const entries = await db
+    .select({ position: outbox.position })
+    .from(outbox)
+    .where(isNull(outbox.rejectionReason))
+    .limit(1);
+  return entries.length > 0;
+}
+
 async function readBatch(transaction: Database): Promise<RecordChange[]> {
   const entries = await transaction
     .select()
@@ -62,9 +71,9 @@ async function acknowledgeBatch(
 
 /** Sends the outbox in batches until only rejected entries remain. */
 export async function pushOutbox(store: Store, transport: SyncTransport): Promise<void> {
-  for (;;) {
+  // The check is a plain read: a transaction would delay the screens' queries on every sync.
+  while (await hasQueuedEntries(store.db)) {
     const batch = await store.runTransaction(readBatch);
-    if (batch.length === 0) return;
     const rejections = await transport.push(batch);
     await store.runTransaction((transaction) => acknowledgeBatch(transaction, batch, rejections));
     store.notify(['outbox']);

@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@evenweek/domain';
 
 import type { Store } from '@/db/store';
 
+import { createEmitter } from '../createEmitter';
 import { createRequiredContext } from '../createRequiredContext';
 import { pullChanges } from './pullChanges';
 import { pushOutbox } from './pushOutbox';
@@ -32,7 +33,7 @@ export function getRetryDelayMs(failureCount: number, jitter: number): number {
 }
 
 export function createSyncEngine(store: Store, transport: SyncTransport): SyncEngine {
-  const listeners = new Set<() => void>();
+  const { subscribe, emit } = createEmitter();
   let isStarted = false;
   let failureCount = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -56,7 +57,7 @@ export function createSyncEngine(store: Store, transport: SyncTransport): SyncEn
       scheduleSync(getRetryDelayMs(failureCount, Math.random()));
       throw error;
     } finally {
-      for (const listener of listeners) listener();
+      emit();
     }
   }
 
@@ -88,10 +89,7 @@ export function createSyncEngine(store: Store, transport: SyncTransport): SyncEn
       };
     },
     getHasFailed: () => failureCount > 0,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 }
 

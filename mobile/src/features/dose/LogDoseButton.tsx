@@ -17,12 +17,14 @@ import { readDoseHistory, useDoseState } from './queries';
 export function LogDoseButton(buttonProps: Pick<ButtonProps, 'style' | 'isCompact'>): ReactNode {
   const { db } = useStore();
   const { locale } = useServices();
-  const isTablet = useDoseState()?.summary.medication.route === 'tablet';
+  const state = useDoseState();
+  const isTablet = state?.summary.medication.route === 'tablet';
   const { submitDose, questionSheet } = useDoseSubmission();
 
   async function logDose(): Promise<void> {
     const { nowMs, timeZone } = getCurrentMoment(locale);
-    const summary = summarizeDoses(await readDoseHistory(db), nowMs, timeZone);
+    const history = state?.history ?? (await readDoseHistory(db));
+    const summary = summarizeDoses(history, nowMs, timeZone);
     if (!summary?.nextDose || summary.differingStep) router.push('/dose/log');
     else await submitDose({ id: randomUUID(), takenAtMs: nowMs, source: 'app' });
   }

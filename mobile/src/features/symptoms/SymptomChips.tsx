@@ -18,20 +18,20 @@ export function openSymptomLog(id: string): void {
 
 function SymptomChip({
   symptom,
-  quickLog,
+  quickLog: { symptomsToday, logSymptom },
 }: {
   symptom: Symptom;
   quickLog: QuickSymptomLog;
 }): ReactNode {
   const label = SYMPTOM_LABELS[symptom];
-  const isLogged = quickLog.symptomsToday.has(symptom);
+  const isLogged = symptomsToday.has(symptom);
   return (
     <Chip
       label={label}
       accessibilityLabel={`Log ${label.toLowerCase()}${isLogged ? ' again' : ''}`}
       icon={isLogged ? Check : undefined}
       isSelected={isLogged}
-      onPress={() => quickLog.logSymptom(symptom)}
+      onPress={() => logSymptom(symptom)}
     />
   );
 }

@@ -56,7 +56,10 @@ async function readDoseDates(
     .orderBy(doseLogs.localDate, doseLogs.takenAtMs);
 }
 
-async function readSymptomLogsFrom(db: Database, startDate: LocalDate): Promise<SymptomLog[]> {
+export async function readSymptomLogsFrom(
+  db: Database,
+  startDate: LocalDate,
+): Promise<SymptomLog[]> {
   return db.select().from(symptomLogs).where(gte(symptomLogs.localDate, startDate));
 }
 

@@ -19,7 +19,7 @@ import { writeWithUndo } from '@/features/undo/undo';
 import { getCurrentMoment, useNowMs, useToday } from '@/services/clock';
 import { useServices } from '@/services/services';
 
-import { useSymptomLogsFrom } from './queries';
+import { readSymptomLogsFrom, useSymptomLogsFrom } from './queries';
 
 export interface QuickSymptomLog {
   symptomsToday: ReadonlySet<Symptom>;
@@ -47,7 +47,8 @@ export function useQuickSymptomLog(): QuickSymptomLog {
 
   async function logSymptom(symptom: Symptom): Promise<void> {
     const moment = getCurrentMoment(locale);
-    const recentLog = todayLogs.find(
+    // Reading the store, not `todayLogs`, keeps this function stable, so a log re-renders one chip.
+    const recentLog = (await readSymptomLogsFrom(store.db, moment.today)).find(
       (log) => log.symptom === symptom && Math.abs(moment.nowMs - log.atMs) < REPEAT_INTERVAL_MS,
     );
     const id = recentLog?.id ?? randomUUID();
