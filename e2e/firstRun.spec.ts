@@ -46,3 +46,18 @@ test('acceptance 7: water and a symptom logged offline sync once', async ({
     .filter((type) => type.endsWith('Log'));
   expect(logTypes).toEqual(['waterLog', 'symptomLog']);
 });
+
+test('an error outside the visible part of a step is scrolled into view', async ({
+  page,
+  openApp,
+}) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  await openApp({ history: 'none' });
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('radio', { name: 'Another medicine' }).scrollIntoViewIfNeeded();
+  await expect(page.getByRole('alert')).not.toBeInViewport();
+
+  await page.getByRole('button', { name: 'Continue' }).click();
+
+  await expect(page.getByRole('alert')).toBeInViewport();
+});

@@ -30,6 +30,7 @@ export function buildDevServer(
         addressRequestsPerMinute: DEV_REQUEST_LIMIT,
         memberRequestsPerMinute: DEV_REQUEST_LIMIT,
         codesPerHour: DEV_REQUEST_LIMIT,
+        codesPerDay: DEV_REQUEST_LIMIT,
       },
     },
     { logger: { level: 'warn' } },

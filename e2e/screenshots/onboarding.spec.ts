@@ -34,3 +34,12 @@ test('onboarding', async ({ page, openApp }) => {
   await expect(page.getByRole('button', { name: 'Log dose' })).toBeVisible();
   await captureScreen(page, 'today-new-member', { height: 1600 });
 });
+
+test('the error screen', async ({ page, context, openWelcome, consoleErrors }) => {
+  await context.addInitScript(() => localStorage.setItem('session', 'invalid JSON'));
+  await openWelcome();
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  // React logs the error that its boundary caught.
+  consoleErrors.length = 0;
+  await captureScreen(page, 'error-screen');
+});

@@ -10,6 +10,10 @@ test('Today and its sheets', async ({ page, context, openApp }) => {
   await captureScreen(page, 'today-plus-sheet');
   await page.getByRole('button', { name: 'Water', exact: true }).click();
   await captureScreen(page, 'today-water-sheet');
+  await page.getByRole('textbox', { name: 'Amount' }).fill('420');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await captureScreen(page, 'today-water-discard');
+  await page.getByRole('button', { name: 'Keep editing' }).click();
 
   await context.setOffline(true);
   await page.getByRole('button', { name: '500 ml', exact: true }).click();

@@ -44,6 +44,7 @@ export async function createTestServer(
       addressRequestsPerMinute: 100_000,
       memberRequestsPerMinute: 100_000,
       codesPerHour: 100_000,
+      codesPerDay: 100_000,
     },
     ...overrides,
   };

@@ -15,6 +15,9 @@ export const RANGES = {
   proteinTargetG: { minimum: 40, maximum: 250, unit: 'g', isInteger: true },
   fibreTargetG: { minimum: 10, maximum: 60, unit: 'g', isInteger: true },
   waterTargetMl: { minimum: 1000, maximum: 5000, unit: 'ml' },
+  // A clinician's limit can be lower than a member's own target, for example in kidney disease.
+  proteinLimitG: { minimum: 20, maximum: 250, unit: 'g', isInteger: true },
+  fluidLimitMl: { minimum: 500, maximum: 5000, unit: 'ml' },
 } as const satisfies Record<string, NumberRule>;
 
 export const MAX_MESSAGE_LENGTH = 2000;

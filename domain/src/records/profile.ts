@@ -34,12 +34,12 @@ export const profileSchema = z.object({
 });
 export type Profile = z.infer<typeof profileSchema>;
 
-/** The member's own targets. A null field uses the computed target. */
+/** The member's own targets, or a clinician's limits. A null field uses the computed target. */
 export const targetOverridesSchema = z.object({
   id: z.literal('targetOverrides'),
-  proteinG: createNumberSchema(RANGES.proteinTargetG).nullable(),
+  proteinG: createNumberSchema(RANGES.proteinLimitG).nullable(),
   fibreG: createNumberSchema(RANGES.fibreTargetG).nullable(),
-  waterMl: createNumberSchema(RANGES.waterTargetMl).nullable(),
+  waterMl: createNumberSchema(RANGES.fluidLimitMl).nullable(),
 });
 export type TargetOverrides = z.infer<typeof targetOverridesSchema>;
 

@@ -1,6 +1,8 @@
 import { useSyncExternalStore } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { createEmitter } from '../createEmitter';
+
 export interface ToastAction {
   label: string;
   onPress: () => unknown;
@@ -12,16 +14,11 @@ export interface Toast {
 }
 
 let currentToast: Toast | null = null;
-const listeners = new Set<() => void>();
+const toastChanges = createEmitter();
 
 function setToast(toast: Toast | null): void {
   currentToast = toast;
-  for (const listener of listeners) listener();
-}
-
-function subscribe(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
+  toastChanges.emit();
 }
 
 /** Shows `toast` in place of the current one. */
@@ -35,7 +32,7 @@ export function hideToast(): void {
 }
 
 export function useCurrentToast(): Toast | null {
-  return useSyncExternalStore(subscribe, () => currentToast);
+  return useSyncExternalStore(toastChanges.subscribe, () => currentToast);
 }
 
 /** Reports a failure that no screen anticipates. */

@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useRef, useState, type ReactNode } from 'react';
 
-import { ConfirmSheet } from './components/ConfirmSheet';
+import { DiscardSheet } from './components/DiscardSheet';
 import { navigateBack } from './components/Screen';
 
 interface DiscardGuard {
@@ -35,14 +35,10 @@ export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuard {
   }
 
   const discardSheet = (
-    <ConfirmSheet
+    <DiscardSheet
       isOpen={blockedAction !== null}
       onClose={() => setBlockedAction(null)}
       title="Discard your changes?"
-      message="What you entered hasn’t been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
-      isDestructive
       onConfirm={discardInput}
     />
   );

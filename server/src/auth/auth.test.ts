@@ -1,9 +1,10 @@
-import { DAY_MS, MINUTE_MS } from '@evenweek/domain';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@evenweek/domain';
 import { describe, expect, test } from 'vitest';
 
 import { startSmtpServer } from '../../test/smtpServer';
 import { createTestServer, createUniqueEmail } from '../../test/testServer';
 import { sessions, signInCodes } from '../db/tables/accounts';
+import { DEFAULT_RATE_LIMITS } from '../http/rateLimit';
 import { createSmtpMailer } from '../mail/mailer';
 
 const CODE = '482913';
@@ -140,11 +141,22 @@ describe('sign-in codes', () => {
     expect(storedValues).not.toContain(email);
   });
 
+  test('an address that stays under the hourly limit is refused at the daily limit', async () => {
+    const { requestCode, email, clock } = await createAuthServer({
+      rateLimits: { ...DEFAULT_RATE_LIMITS, addressRequestsPerMinute: 100_000, codesPerDay: 1 },
+    });
+    await requestCode(email);
+    clock.nowMs += 2 * HOUR_MS;
+
+    expect((await requestCode(email)).statusCode).toBe(429);
+  });
+
   test('the limit on codes for one address holds across replicas', async () => {
     const rateLimits = {
       addressRequestsPerMinute: 100_000,
       memberRequestsPerMinute: 1,
       codesPerHour: 2,
+      codesPerDay: 100,
     };
     const [first, second] = [
       await createAuthServer({ rateLimits }),

@@ -1,4 +1,4 @@
-import { emailSchema, HOUR_MS, signInCodeSchema } from '@evenweek/domain';
+import { DAY_MS, emailSchema, HOUR_MS, signInCodeSchema } from '@evenweek/domain';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
@@ -27,6 +27,11 @@ export const authRoutes: FastifyPluginAsyncZod = async (app) => {
         key: `code ${email}`,
         maximumCount: dependencies.rateLimits.codesPerHour,
         windowMs: HOUR_MS,
+      });
+      await enforceRateLimit(dependencies, reply, {
+        key: `daily code ${email}`,
+        maximumCount: dependencies.rateLimits.codesPerDay,
+        windowMs: DAY_MS,
       });
       const code = dependencies.generateSignInCode(email);
       await storeSignInCode(dependencies, email, code);

@@ -11,7 +11,7 @@ import { createTestServer } from '../../test/testServer';
 import { users } from '../db/tables/accounts';
 import type { Environment } from '../environment';
 
-async function setUp(settings: Environment = {}) {
+async function createAppStoreFixture(settings: Environment = {}) {
   const store = await startLoopbackAppStore();
   const server = await createTestServer({}, { ...store.environment, ...settings });
   const member = await server.createMember();
@@ -30,7 +30,7 @@ async function setUp(settings: Environment = {}) {
 
 describe('a signed transaction', () => {
   test('gives premium until its expiry date', async () => {
-    const { member, subscription, transaction } = await setUp();
+    const { member, subscription, transaction } = await createAppStoreFixture();
 
     const response = await submitPurchase(member, 'apple', transaction);
 
@@ -47,7 +47,7 @@ describe('a signed transaction', () => {
   });
 
   test('from App Review is verified in the sandbox', async () => {
-    const { store, member } = await setUp();
+    const { store, member } = await createAppStoreFixture();
     const subscription = store.addSubscription({ environment: 'Sandbox' });
 
     await submitPurchase(member, 'apple', await store.signTransaction(subscription));
@@ -56,7 +56,7 @@ describe('a signed transaction', () => {
   });
 
   test('from the sandbox is refused when only Production is configured', async () => {
-    const { store, member } = await setUp({ APP_STORE_ENVIRONMENTS: 'Production' });
+    const { store, member } = await createAppStoreFixture({ APP_STORE_ENVIRONMENTS: 'Production' });
     const transaction = await store.signTransaction(
       store.addSubscription({ environment: 'Sandbox' }),
     );
@@ -65,7 +65,8 @@ describe('a signed transaction', () => {
   });
 
   test('from the sandbox does not replace a paid purchase with the same id', async () => {
-    const { store, member, createMember, subscription, transaction } = await setUp();
+    const { store, member, createMember, subscription, transaction } =
+      await createAppStoreFixture();
     await submitPurchase(member, 'apple', transaction);
     const tester = await createMember();
     const sandboxSubscription = store.addSubscription({
@@ -84,7 +85,7 @@ describe('a signed transaction', () => {
     ['from the Xcode environment', { environment: 'Xcode' }],
     ['signed outside the validity of its certificates', { signedDate: Date.now() + 7 * DAY_MS }],
   ])('%s is refused', async (_description, claims) => {
-    const { store, member, subscription } = await setUp();
+    const { store, member, subscription } = await createAppStoreFixture();
 
     const response = await submitPurchase(
       member,
@@ -96,7 +97,7 @@ describe('a signed transaction', () => {
   });
 
   test('signed under another root certificate is refused', async () => {
-    const { store, member, subscription } = await setUp();
+    const { store, member, subscription } = await createAppStoreFixture();
     const otherChain = await createCertificateChain();
     const transaction = await otherChain.signPayload({
       ...subscription,
@@ -107,20 +108,20 @@ describe('a signed transaction', () => {
   });
 
   test('that is not a JWS is refused', async () => {
-    const { member } = await setUp();
+    const { member } = await createAppStoreFixture();
 
     expect((await submitPurchase(member, 'apple', 'text')).statusCode).toBe(422);
   });
 
   test('of another product is refused', async () => {
-    const { member, subscription, transaction } = await setUp();
+    const { member, subscription, transaction } = await createAppStoreFixture();
     subscription.productId = 'other_product';
 
     expect((await submitPurchase(member, 'apple', transaction)).statusCode).toBe(422);
   });
 
   test('replayed after a refund gives no premium', async () => {
-    const { member, subscription, transaction } = await setUp();
+    const { member, subscription, transaction } = await createAppStoreFixture();
     await submitPurchase(member, 'apple', transaction);
     subscription.status = Status.REVOKED;
 
@@ -130,7 +131,7 @@ describe('a signed transaction', () => {
   });
 
   test('gives 503 during an outage, and leaves premium unchanged', async () => {
-    const { store, member, subscription, transaction } = await setUp();
+    const { store, member, subscription, transaction } = await createAppStoreFixture();
     await submitPurchase(member, 'apple', transaction);
     store.startOutage();
 
@@ -145,7 +146,7 @@ describe('a signed transaction', () => {
 
 describe('ownership', () => {
   test('another member’s purchase is refused', async () => {
-    const { createMember, transaction } = await setUp();
+    const { createMember, transaction } = await createAppStoreFixture();
     const otherMember = await createMember();
 
     const response = await submitPurchase(otherMember, 'apple', transaction);
@@ -154,7 +155,7 @@ describe('ownership', () => {
   });
 
   test('a purchase without an account id goes to one of two simultaneous claimants', async () => {
-    const { store, member, createMember } = await setUp();
+    const { store, member, createMember } = await createAppStoreFixture();
     const transaction = await store.signTransaction(store.addSubscription());
     const claimants = [member, await createMember()];
 
@@ -166,7 +167,8 @@ describe('ownership', () => {
   });
 
   test('the purchase of a deleted account can be restored on a new one', async () => {
-    const { dependencies, member, createMember, subscription, transaction } = await setUp();
+    const { dependencies, member, createMember, subscription, transaction } =
+      await createAppStoreFixture();
     await submitPurchase(member, 'apple', transaction);
     await dependencies.database.delete(users).where(eq(users.id, member.id));
     const newMember = await createMember();
@@ -177,7 +179,7 @@ describe('ownership', () => {
   });
 
   test('subscribing again from another account moves premium to it', async () => {
-    const { member, createMember, subscription, transaction } = await setUp();
+    const { member, createMember, subscription, transaction } = await createAppStoreFixture();
     await submitPurchase(member, 'apple', transaction);
     const payer = await createMember();
     subscription.appAccountToken = payer.id;
@@ -193,7 +195,7 @@ describe('ownership', () => {
 
 describe('a notification', () => {
   test('of a renewal extends premium', async () => {
-    const { member, subscription, transaction, notify } = await setUp();
+    const { member, subscription, transaction, notify } = await createAppStoreFixture();
     await submitPurchase(member, 'apple', transaction);
     subscription.expiresDate += 30 * DAY_MS;
 
@@ -203,7 +205,7 @@ describe('a notification', () => {
   });
 
   test('of a failed renewal keeps premium until the grace period ends', async () => {
-    const { member, subscription, notify } = await setUp();
+    const { member, subscription, notify } = await createAppStoreFixture();
     subscription.status = Status.BILLING_GRACE_PERIOD;
     subscription.gracePeriodExpiresDate = subscription.expiresDate + 16 * DAY_MS;
 
@@ -217,7 +219,7 @@ describe('a notification', () => {
     ['GRACE_PERIOD_EXPIRED', Status.BILLING_RETRY],
     ['REFUND', Status.REVOKED],
   ])('of type %s ends premium', async (type, status) => {
-    const { member, subscription, transaction, notify } = await setUp();
+    const { member, subscription, transaction, notify } = await createAppStoreFixture();
     await submitPurchase(member, 'apple', transaction);
     subscription.status = status;
 
@@ -227,7 +229,7 @@ describe('a notification', () => {
   });
 
   test('signed under another root certificate is refused', async () => {
-    const { postNotification } = await setUp();
+    const { postNotification } = await createAppStoreFixture();
     const otherChain = await createCertificateChain();
 
     const response = await postNotification(
@@ -238,7 +240,7 @@ describe('a notification', () => {
   });
 
   test('without a transaction is accepted', async () => {
-    const { store, postNotification } = await setUp();
+    const { store, postNotification } = await createAppStoreFixture();
 
     expect((await postNotification(await store.signNotification('TEST'))).statusCode).toBe(204);
   });

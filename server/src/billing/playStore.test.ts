@@ -5,7 +5,7 @@ import { createPushRequest, startLoopbackPlayStore } from '../../test/providers/
 import { fetchPremiumExpiry, submitPurchase } from '../../test/providers/purchaseRequests';
 import { createTestServer } from '../../test/testServer';
 
-async function setUp() {
+async function createPlayStoreFixture() {
   const store = await startLoopbackPlayStore();
   const server = await createTestServer({}, store.environment);
   const member = await server.createMember();
@@ -18,7 +18,7 @@ describe('a purchase token', () => {
   test.each(['ACTIVE', 'IN_GRACE_PERIOD', 'CANCELED'])(
     'in state %s gives premium until its expiry time',
     async (state) => {
-      const { member, subscription, submit } = await setUp();
+      const { member, subscription, submit } = await createPlayStoreFixture();
       subscription.state = state;
 
       await submit();
@@ -35,7 +35,7 @@ describe('a purchase token', () => {
     'PENDING_PURCHASE_CANCELED',
     'UNSPECIFIED',
   ])('in state %s ends premium', async (state) => {
-    const { subscription, submit } = await setUp();
+    const { subscription, submit } = await createPlayStoreFixture();
     await submit();
     subscription.state = state;
 
@@ -43,7 +43,7 @@ describe('a purchase token', () => {
   });
 
   test('is acknowledged once', async () => {
-    const { subscription, submit } = await setUp();
+    const { subscription, submit } = await createPlayStoreFixture();
 
     await submit();
     await submit();
@@ -52,14 +52,14 @@ describe('a purchase token', () => {
   });
 
   test('gives premium although its acknowledgement fails', async () => {
-    const { subscription, submit } = await setUp();
+    const { subscription, submit } = await createPlayStoreFixture();
     subscription.isAcknowledgementFailing = true;
 
     expect((await submit()).json().premiumExpiresAtMs).toBe(subscription.expiresAtMs);
   });
 
   test('is not acknowledged while its payment is pending', async () => {
-    const { subscription, submit } = await setUp();
+    const { subscription, submit } = await createPlayStoreFixture();
     subscription.state = 'PENDING';
 
     await submit();
@@ -68,13 +68,13 @@ describe('a purchase token', () => {
   });
 
   test('that Google Play does not know is refused', async () => {
-    const { member } = await setUp();
+    const { member } = await createPlayStoreFixture();
 
     expect((await submitPurchase(member, 'google', 'unknown')).statusCode).toBe(422);
   });
 
   test('with a slash is refused by name', async () => {
-    const { member } = await setUp();
+    const { member } = await createPlayStoreFixture();
 
     const response = await submitPurchase(member, 'google', 'one/two');
 
@@ -85,7 +85,7 @@ describe('a purchase token', () => {
   });
 
   test('of another member is refused', async () => {
-    const { createMember, subscription } = await setUp();
+    const { createMember, subscription } = await createPlayStoreFixture();
     const otherMember = await createMember();
 
     const response = await submitPurchase(otherMember, 'google', subscription.purchaseToken);
@@ -94,7 +94,7 @@ describe('a purchase token', () => {
   });
 
   test('gives 503 during an outage', async () => {
-    const { store, submit } = await setUp();
+    const { store, submit } = await createPlayStoreFixture();
     store.startOutage();
 
     expect((await submit()).statusCode).toBe(503);
@@ -103,7 +103,7 @@ describe('a purchase token', () => {
 
 describe('a notification', () => {
   test('gives premium for a purchase that the app never submitted', async () => {
-    const { app, member, subscription } = await setUp();
+    const { app, member, subscription } = await createPlayStoreFixture();
 
     await app.inject(await createPushRequest(subscription));
 
@@ -114,14 +114,14 @@ describe('a notification', () => {
   });
 
   test('gives 503 when its acknowledgement fails, so that it is redelivered', async () => {
-    const { app, subscription } = await setUp();
+    const { app, subscription } = await createPlayStoreFixture();
     subscription.isAcknowledgementFailing = true;
 
     expect((await app.inject(await createPushRequest(subscription))).statusCode).toBe(503);
   });
 
   test('leaves a purchase of no account unacknowledged', async () => {
-    const { app, store } = await setUp();
+    const { app, store } = await createPlayStoreFixture();
     const subscription = store.addSubscription();
 
     const response = await app.inject(await createPushRequest(subscription));
@@ -130,7 +130,7 @@ describe('a notification', () => {
   });
 
   test('of a plan change replaces the linked purchase', async () => {
-    const { app, store, member, subscription, submit } = await setUp();
+    const { app, store, member, subscription, submit } = await createPlayStoreFixture();
     await submit();
     const replacement = store.addSubscription({
       linkedPurchaseToken: subscription.purchaseToken,
@@ -147,7 +147,7 @@ describe('a notification', () => {
     ['another audience', { aud: 'other-service' }],
     ['an expired token', { exp: 1_000_000 }],
   ])('with %s is refused', async (_description, claims) => {
-    const { app, subscription } = await setUp();
+    const { app, subscription } = await createPlayStoreFixture();
 
     expect((await app.inject(await createPushRequest(subscription, claims))).statusCode).toBe(401);
   });

@@ -14,12 +14,15 @@ export interface RateLimits {
   memberRequestsPerMinute: number;
   /** Sign-in codes sent to one email address, per hour. */
   codesPerHour: number;
+  /** The same per day. It bounds the guesses that a sustained attack gets at one account. */
+  codesPerDay: number;
 }
 
 export const DEFAULT_RATE_LIMITS: RateLimits = {
   addressRequestsPerMinute: 20,
   memberRequestsPerMinute: 60,
   codesPerHour: 6,
+  codesPerDay: 12,
 };
 
 interface RateLimitWindow {

@@ -18,7 +18,7 @@ import { findOrCreateMember } from '../auth/members';
 const EMAIL_CODE = '123456';
 const HOSTED_DOMAINS = { apple: 'icloud.com', google: 'gmail.com' };
 
-async function setUp() {
+async function createOauthFixture() {
   const providers = await startLoopbackIdentityProviders();
   const clock = { offsetMs: 0 };
   const server = await createTestServer(
@@ -53,7 +53,7 @@ async function setUp() {
 
 describe.each(['apple', 'google'] as const)('signing in with %s', (provider) => {
   test('a valid token gives a working session', async () => {
-    const { app, createCredential, signIn } = await setUp();
+    const { app, createCredential, signIn } = await createOauthFixture();
     const email = `${randomUUID()}@${HOSTED_DOMAINS[provider]}`;
 
     const { token } = (
@@ -68,7 +68,7 @@ describe.each(['apple', 'google'] as const)('signing in with %s', (provider) => 
   });
 
   test('a subject keeps its account after its email address changes', async () => {
-    const { createCredential, signIn } = await setUp();
+    const { createCredential, signIn } = await createOauthFixture();
     const sub = randomUUID();
     const first = await signIn(await createCredential(provider, { sub }));
 
@@ -85,7 +85,7 @@ describe.each(['apple', 'google'] as const)('signing in with %s', (provider) => 
     ['has no nonce', { nonce: undefined }],
     ['has a nonce that the server did not issue', { nonce: 'invented' }],
   ])('a token that %s is refused', async (_description, claims) => {
-    const { createCredential, signIn } = await setUp();
+    const { createCredential, signIn } = await createOauthFixture();
 
     const response = await signIn(await createCredential(provider, claims));
 
@@ -93,7 +93,7 @@ describe.each(['apple', 'google'] as const)('signing in with %s', (provider) => 
   });
 
   test('a token signed with another key is refused', async () => {
-    const { createCredential, signIn } = await setUp();
+    const { createCredential, signIn } = await createOauthFixture();
     const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
 
     const response = await signIn(await createCredential(provider, {}, privateKey));
@@ -102,7 +102,7 @@ describe.each(['apple', 'google'] as const)('signing in with %s', (provider) => 
   });
 
   test('a token works once, also when it is sent twice at the same time', async () => {
-    const { createCredential, signIn } = await setUp();
+    const { createCredential, signIn } = await createOauthFixture();
     const credential = await createCredential(provider);
 
     const responses = await Promise.all([signIn(credential), signIn(credential)]);
@@ -111,7 +111,7 @@ describe.each(['apple', 'google'] as const)('signing in with %s', (provider) => 
   });
 
   test('a nonce expires after 15 minutes', async () => {
-    const { clock, createCredential, signIn } = await setUp();
+    const { clock, createCredential, signIn } = await createOauthFixture();
     const credential = await createCredential(provider);
     clock.offsetMs = 16 * MINUTE_MS;
 
@@ -119,7 +119,7 @@ describe.each(['apple', 'google'] as const)('signing in with %s', (provider) => 
   });
 
   test('a provider outage gives 503', async () => {
-    const { providers, createCredential, signIn } = await setUp();
+    const { providers, createCredential, signIn } = await createOauthFixture();
     providers.startOutage();
 
     const response = await signIn(await createCredential(provider));
@@ -128,7 +128,7 @@ describe.each(['apple', 'google'] as const)('signing in with %s', (provider) => 
   });
 
   test('a new subject without an email address gives 422', async () => {
-    const { createCredential, signIn } = await setUp();
+    const { createCredential, signIn } = await createOauthFixture();
 
     expect((await signIn(await createCredential(provider, { email: undefined }))).statusCode).toBe(
       422,
@@ -144,7 +144,7 @@ describe('linking by email address', () => {
   ] as const)(
     '%s joins an existing account at %s, which it hosts',
     async (provider, domain, claims) => {
-      const { dependencies, createCredential, signIn } = await setUp();
+      const { dependencies, createCredential, signIn } = await createOauthFixture();
       const member = await findOrCreateMember(dependencies, `${randomUUID()}@${domain}`);
 
       const response = await signIn(
@@ -158,7 +158,7 @@ describe('linking by email address', () => {
   test.each(['apple', 'google'] as const)(
     '%s needs an email code for an account that it does not host',
     async (provider) => {
-      const { createMember, createCredential, signIn } = await setUp();
+      const { createMember, createCredential, signIn } = await createOauthFixture();
       const { email } = await createMember();
 
       const response = await signIn(await createCredential(provider, { email }));
@@ -170,7 +170,7 @@ describe('linking by email address', () => {
   test.each(['apple', 'google'] as const)(
     '%s needs an email code to start an account at an address that it does not host',
     async (provider) => {
-      const { createCredential, signIn } = await setUp();
+      const { createCredential, signIn } = await createOauthFixture();
       const email = `${randomUUID()}@example.com`;
 
       const response = await signIn(await createCredential(provider, { email }));
@@ -180,7 +180,7 @@ describe('linking by email address', () => {
   );
 
   test('email_verified "false" cannot start an account without an email code', async () => {
-    const { createCredential, signIn } = await setUp();
+    const { createCredential, signIn } = await createOauthFixture();
 
     expect(
       (await signIn(await createCredential('apple', { email_verified: 'false' }))).statusCode,
@@ -188,7 +188,7 @@ describe('linking by email address', () => {
   });
 
   test('the same token with the right email code joins the account', async () => {
-    const { createMember, createCredential, post, signIn } = await setUp();
+    const { createMember, createCredential, post, signIn } = await createOauthFixture();
     const { id, email } = await createMember();
     const credential = await createCredential('apple', { email });
     await signIn(credential);
@@ -200,7 +200,7 @@ describe('linking by email address', () => {
   });
 
   test('a wrong email code is refused', async () => {
-    const { createMember, createCredential, post, signIn } = await setUp();
+    const { createMember, createCredential, post, signIn } = await createOauthFixture();
     const { email } = await createMember();
     await post('/auth/code', { email });
 
@@ -215,7 +215,7 @@ describe('linking by email address', () => {
 
 describe('the Apple refresh token', () => {
   test('an authorisation code of another subject is refused', async () => {
-    const { providers, createCredential, signIn } = await setUp();
+    const { providers, createCredential, signIn } = await createOauthFixture();
     const authorizationCode = providers.issueAuthorizationCode('another-subject');
 
     expect(
@@ -224,7 +224,7 @@ describe('the Apple refresh token', () => {
   });
 
   test('the token from sign-in is revoked', async () => {
-    const { app, dependencies, providers, createCredential, signIn } = await setUp();
+    const { app, dependencies, providers, createCredential, signIn } = await createOauthFixture();
     const sub = randomUUID();
     const { account } = (await signIn(await createCredential('apple', { sub }))).json();
 
@@ -234,7 +234,7 @@ describe('the Apple refresh token', () => {
   });
 
   test('revocation reports an outage instead of throwing', async () => {
-    const { app, dependencies, providers, createCredential, signIn } = await setUp();
+    const { app, dependencies, providers, createCredential, signIn } = await createOauthFixture();
     const { account } = (await signIn(await createCredential('apple'))).json();
     providers.startOutage();
 

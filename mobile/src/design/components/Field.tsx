@@ -1,5 +1,7 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 
+import { useScrollToError } from '../errorScrolling';
 import { createThemedStyles } from '../theme';
 import { RADIUS, SIZE, SPACING } from '../tokens';
 import { Column } from './Layout';
@@ -13,10 +15,17 @@ export interface FieldProps {
 }
 
 export function FieldError({ message }: { message: string }): ReactNode {
+  const errorRef = useScrollToError();
+  useEffect(() => {
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
   return (
-    <Text role="alert" aria-live="polite" variant="captionStrong" color="danger">
-      {message}
-    </Text>
+    <View ref={errorRef} collapsable={false}>
+      <Text role="alert" aria-live="polite" variant="captionStrong" color="danger">
+        {message}
+      </Text>
+    </View>
   );
 }
 

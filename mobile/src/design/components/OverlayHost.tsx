@@ -30,7 +30,8 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   return (
     <SheetCountContext value={setOpenSheetCount}>
       <PortalProvider>
-        <Column isFlexible aria-hidden={openSheetCount > 0}>
+        {/* Without collapsable, each change of aria-hidden would reparent the native navigator. */}
+        <Column isFlexible collapsable={false} aria-hidden={openSheetCount > 0}>
           {children}
         </Column>
       </PortalProvider>

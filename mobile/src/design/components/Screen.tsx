@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ScrollToErrorContext, useErrorScrolling } from '../errorScrolling';
 import { createThemedStyles } from '../theme';
 import { SIZE, SPACING } from '../tokens';
 import { IconButton } from './Button';
@@ -51,6 +52,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { scrollViewRef, viewportRef, contentOriginRef, scrollToError } = useErrorScrolling();
   const bottomInset = isTab ? 0 : insets.bottom;
 
   return (
@@ -76,17 +78,21 @@ export function Screen({
         )}
       </Row>
       {isScrollable ? (
-        <KeyboardAwareScrollView
-          bottomOffset={footerHeight + SPACING.xxl}
-          extraKeyboardSpace={-bottomInset}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: SPACING.xxl + (footer ? 0 : bottomInset) },
-          ]}
-        >
-          {children}
-        </KeyboardAwareScrollView>
+        <View ref={viewportRef} collapsable={false} style={styles.viewport}>
+          <KeyboardAwareScrollView
+            ref={scrollViewRef}
+            bottomOffset={footerHeight + SPACING.xxl}
+            extraKeyboardSpace={-bottomInset}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: SPACING.xxl + (footer ? 0 : bottomInset) },
+            ]}
+          >
+            <View ref={contentOriginRef} collapsable={false} style={styles.contentOrigin} />
+            <ScrollToErrorContext value={scrollToError}>{children}</ScrollToErrorContext>
+          </KeyboardAwareScrollView>
+        </View>
       ) : (
         <Column isFlexible>{children}</Column>
       )}
@@ -114,6 +120,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   tabTitle: { paddingLeft: SPACING.xs },
   pushedTitle: { fontSize: 25, lineHeight: 31 },
+  viewport: { flex: 1 },
+  contentOrigin: { position: 'absolute', top: 0 },
   content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
   footer: {
     paddingHorizontal: SPACING.lg,

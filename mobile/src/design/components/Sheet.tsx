@@ -36,6 +36,12 @@ function SheetPanel({ isOpen, onClose, title, children }: SheetProps): ReactNode
     if (!isOpen) sheetRef.current?.close();
   }, [isOpen]);
 
+  function handleScrimPress(): void {
+    // The number pad on iOS has no key that closes it, so a press outside closes only the keyboard.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else onClose();
+  }
+
   return (
     <View
       role="dialog"
@@ -46,7 +52,12 @@ function SheetPanel({ isOpen, onClose, title, children }: SheetProps): ReactNode
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
     >
       <Animated.View style={[styles.scrim, scrimStyle]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={handleScrimPress}
+          style={StyleSheet.absoluteFill}
+        />
       </Animated.View>
       <BottomSheet
         ref={sheetRef}
@@ -96,19 +107,12 @@ function SheetHandle(): ReactNode {
 
 export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactNode {
   // The last content stays on screen while the sheet slides out, even if the caller has cleared it.
-  const [content, setContent] = useState<{
-    title: string;
-    children: ReactNode;
-    openingCount: number;
-    isOpen: boolean;
-  } | null>(null);
+  const [content, setContent] = useState<Omit<SheetProps, 'onClose'> | null>(null);
+  // Part of the panel's key, so that each opening mounts the content afresh.
+  const [openingCount, setOpeningCount] = useState(0);
   if (isOpen && (!content?.isOpen || content.title !== title || content.children !== children)) {
-    setContent({
-      title,
-      children,
-      isOpen,
-      openingCount: (content?.openingCount ?? 0) + (content?.isOpen ? 0 : 1),
-    });
+    setContent({ title, children, isOpen });
+    if (!content?.isOpen) setOpeningCount(openingCount + 1);
   }
   if (!isOpen && content?.isOpen) setContent({ ...content, isOpen });
 
@@ -129,7 +133,7 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactNo
   return (
     <Portal>
       <SheetPanel
-        key={`${sheetId}-${content.openingCount}`}
+        key={`${sheetId}-${openingCount}`}
         isOpen={isOpen}
         onClose={onClose}
         title={content.title}

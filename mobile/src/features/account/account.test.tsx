@@ -4,9 +4,9 @@ import { createSave } from '@evenweek/domain';
 import { buildDoseLog } from '@evenweek/domain/test';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { readSession } from './sessionStorage';
 import { createFakeServices } from '../../../test/createFakeServices';
 import { createMember, launchApp } from '../../../test/renderApp';
-import { readSession } from './sessionStorage';
 
 const EMPTY_PAGE = { data: { changes: [], cursor: 0, hasMore: false } };
 
@@ -108,6 +108,17 @@ describe('sign-in', () => {
     await user.press(screen.getByRole('button', { name: 'Send a new code' }));
 
     expect(services.requests.filter(({ route }) => route === 'POST /auth/code')).toHaveLength(2);
+  });
+
+  test('time spent in another app counts towards the resend delay', async () => {
+    const { user } = await launchSignedOut();
+    await requestCode(user);
+    await screen.findByLabelText('Six-digit code');
+
+    jest.setSystemTime(Date.now() + 60_000);
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+
+    expect(screen.getByRole('button', { name: 'Send a new code' })).toBeEnabled();
   });
 });
 

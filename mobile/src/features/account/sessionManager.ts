@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
+import { createEmitter } from '@/createEmitter';
 import { createRequiredContext } from '@/createRequiredContext';
 import type { Services } from '@/services/services';
 
@@ -25,12 +26,12 @@ export interface SessionManager {
 }
 
 export function createSessionManager(services: Services): SessionManager {
-  const listeners = new Set<() => void>();
+  const stateChanges = createEmitter();
   let state: SessionState = { status: 'loading' };
 
   function setState(nextState: SessionState): void {
     state = nextState;
-    for (const listener of listeners) listener();
+    stateChanges.emit();
   }
 
   async function startSession(session: Session): Promise<void> {
@@ -40,10 +41,7 @@ export function createSessionManager(services: Services): SessionManager {
 
   return {
     getState: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: stateChanges.subscribe,
     async restoreSession() {
       const session = await readSession(services.secureStorage);
       setState(session ? { status: 'signedIn', session } : { status: 'signedOut', reason: null });

@@ -8,7 +8,7 @@ import {
   type Path,
 } from 'react-hook-form';
 
-import { playHaptic } from '@/design';
+import { playHaptic, requestScrollToError } from '@/design';
 
 import type { FormErrors, FormFields, FormResult } from './formResult';
 
@@ -33,6 +33,11 @@ function convertToMessages<Values extends FieldValues>(
   return Object.fromEntries(
     Object.entries(errors).map(([name, error]) => [name, error?.message]),
   ) as FormErrors<Values>;
+}
+
+function handleInvalidSubmit(): void {
+  playHaptic('refused');
+  requestScrollToError();
 }
 
 /** A form that keeps what was typed, and is validated by the pure function `parse`. */
@@ -62,10 +67,6 @@ export function useParsedForm<Values extends FieldValues, Parsed>(
       // Shown errors follow each edit; new ones wait for the next submit.
       if (Object.keys(errors).length > 0) void form.trigger(Object.keys(errors) as Path<Values>[]);
     },
-    submit: (onValid) =>
-      form.handleSubmit(
-        (parsed) => onValid(parsed),
-        () => playHaptic('refused'),
-      )(),
+    submit: (onValid) => form.handleSubmit((parsed) => onValid(parsed), handleInvalidSubmit)(),
   };
 }

@@ -1,3 +1,4 @@
+import { useQueryErrorResetBoundary } from '@tanstack/react-query';
 import type { ErrorBoundaryProps } from 'expo-router';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactNode } from 'react';
@@ -7,7 +8,15 @@ import { Button, EmptyState, Screen } from '@/design';
 import { useHideSplashScreen } from './useHideSplashScreen';
 
 export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
+  const { reset: resetQueryErrors } = useQueryErrorResetBoundary();
   useHideSplashScreen(true);
+
+  function retryRender(): Promise<void> {
+    // Without the reset, a failed query throws its cached error again.
+    resetQueryErrors();
+    return retry();
+  }
+
   return (
     <Screen isTab>
       <EmptyState
@@ -15,7 +24,7 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
         title="Something went wrong"
         message="Everything you logged is still on this phone. Try again, and if it keeps happening, close and reopen Evenweek."
       >
-        <Button label="Try again" onPress={retry} />
+        <Button label="Try again" onPress={retryRender} />
       </EmptyState>
     </Screen>
   );

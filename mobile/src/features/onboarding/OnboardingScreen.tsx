@@ -47,6 +47,17 @@ function checkStep(
     : { isValid: false, errors: Object.fromEntries(stepErrors) };
 }
 
+/** Moves `draft` back to its first invalid step: an answer such as a start date can expire. */
+function rewindToInvalidStep(
+  { stepIndex, values }: OnboardingDraft,
+  today: string,
+): OnboardingDraft {
+  const invalidStepIndex = ONBOARDING_STEPS.slice(0, stepIndex).findIndex(
+    (step) => !checkStep(step, values, today).isValid,
+  );
+  return { stepIndex: invalidStepIndex === -1 ? stepIndex : invalidStepIndex, values };
+}
+
 interface StepScreenProps {
   draft: OnboardingDraft;
   onNavigate: (draft: OnboardingDraft) => void;
@@ -124,21 +135,17 @@ export function OnboardingScreen({
   const store = useStore();
   const { locale } = useServices();
   const today = useToday();
-  const [draft, setDraft] = useState(
-    () => savedDraft ?? { stepIndex: 0, values: createInitialValues(locale.getRegion(), today) },
+  const [draft, setDraft] = useState(() =>
+    savedDraft
+      ? rewindToInvalidStep(savedDraft, today)
+      : { stepIndex: 0, values: createInitialValues(locale.getRegion(), today) },
   );
 
   async function finishOnboarding(values: OnboardingValues): Promise<void> {
     const moment = getCurrentMoment(locale);
     const result = parseOnboarding(values, moment.today);
     if (!result.isValid) {
-      // An answer can expire in a draft that is resumed later, such as a start date.
-      setDraft({
-        stepIndex: ONBOARDING_STEPS.findIndex(
-          (step) => !checkStep(step, values, moment.today).isValid,
-        ),
-        values,
-      });
+      setDraft(rewindToInvalidStep({ ...draft, values }, moment.today));
       return;
     }
     await writeLocalValue(store, IS_PAYWALL_PENDING, true);

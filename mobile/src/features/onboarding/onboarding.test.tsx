@@ -6,10 +6,10 @@ import { writeLocalValue } from '@/db/localValues';
 import { measurements } from '@/db/tables/progress';
 import { readTargets } from '@/features/profile/queries';
 
-import { createFakeServices } from '../../../test/createFakeServices';
-import { createMember, launchApp, renderApp } from '../../../test/renderApp';
 import { createInitialValues, ONBOARDING_DRAFT } from './onboardingDraft';
 import { ONBOARDING_STEPS } from './onboardingSteps';
+import { createFakeServices } from '../../../test/createFakeServices';
+import { createMember, launchApp, renderApp } from '../../../test/renderApp';
 
 const ANSWERS = {
   ...createInitialValues('DE', '2027-01-11'),
@@ -91,6 +91,30 @@ test('a restart resumes at the same step with the typed text', async () => {
   expect(await screen.findByLabelText('Year of birth')).toHaveDisplayValue('19');
 });
 
+test('a draft whose planned start date has passed resumes at that question', async () => {
+  const { services } = await openStep('Your daily targets', {
+    hasStarted: false,
+    startDate: '2027-01-11',
+  });
+  screen.unmount();
+  jest.setSystemTime(Date.parse('2027-01-13T12:00Z'));
+
+  await launchApp(services);
+
+  expect(await screen.findByRole('heading', { name: 'Have you started?' })).toBeOnTheScreen();
+});
+
+test('a restart on the paywall returns to the paywall', async () => {
+  const { user, services } = await openStep('Your daily targets');
+  await user.press(screen.getByRole('button', { name: 'Let’s go' }));
+  await screen.findByRole('button', { name: 'Not now' });
+
+  screen.unmount();
+  await launchApp(services);
+
+  expect(await screen.findByRole('button', { name: 'Not now' })).toBeOnTheScreen();
+});
+
 test('going back keeps the earlier answer', async () => {
   const { user } = await openStep('When do you take it?');
 
@@ -113,6 +137,15 @@ test.each([
   await pressContinue();
 
   expect(await screen.findByRole('alert')).toHaveTextContent(reason);
+});
+
+test('a planned step above the highest strength is questioned', async () => {
+  const { user } = await openStep('Any planned dose steps?');
+  await user.press(screen.getByRole('button', { name: 'Add a step' }));
+
+  await user.type(screen.getByLabelText('Dose'), '50');
+
+  expect(screen.getByText('Is that right?')).toBeOnTheScreen();
 });
 
 test('a weight typed key by key with a comma is stored as a decimal', async () => {
@@ -141,6 +174,19 @@ test('a clinician’s protein limit becomes the target', async () => {
   await finishOnboarding(user);
 
   expect((await readTargets(store.db, '2027-01-11')).proteinG).toBe(55);
+});
+
+test('a clinician’s limits can be below the range of a member’s own targets', async () => {
+  const { user, store } = await openStep('Your daily targets', {
+    hasProteinLimit: true,
+    proteinLimit: '35',
+    hasFluidLimit: true,
+    fluidLimit: '750',
+  });
+
+  await finishOnboarding(user);
+
+  expect(await readTargets(store.db, '2027-01-11')).toMatchObject({ proteinG: 35, waterMl: 750 });
 });
 
 test('the first Today counts from the last dose', async () => {

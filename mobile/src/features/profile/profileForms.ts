@@ -120,10 +120,10 @@ export function parseLimits(
   volumeUnit: VolumeUnit,
 ): FormResult<LimitValues, Limits> {
   const protein = values.hasProteinLimit
-    ? parseNumber(values.proteinLimit, RANGES.proteinTargetG)
+    ? parseNumber(values.proteinLimit, RANGES.proteinLimitG)
     : null;
   const fluid = values.hasFluidLimit
-    ? parseVolume(values.fluidLimit, volumeUnit, RANGES.waterTargetMl)
+    ? parseVolume(values.fluidLimit, volumeUnit, RANGES.fluidLimitMl)
     : null;
   if (protein?.isValid === false || fluid?.isValid === false)
     return {

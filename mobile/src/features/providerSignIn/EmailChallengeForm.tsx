@@ -5,8 +5,9 @@ import { useState, type ReactNode } from 'react';
 import { useApi } from '@/api/client';
 import { Button, Text, TextField } from '@/design';
 import { useSessionManager } from '@/features/account/sessionManager';
+import { describeSignInError } from '@/features/signIn/signInMessages';
 
-import { describeSignInError, type EmailChallenge } from './useProviderSignIn';
+import type { EmailChallenge } from './useProviderSignIn';
 
 export function EmailChallengeForm({ credential, email }: EmailChallenge): ReactNode {
   const api = useApi();

@@ -3,8 +3,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { z } from 'zod';
 
-import { hasErrorCode, isConnectionError, useApi } from '@/api/client';
+import { hasErrorCode, useApi } from '@/api/client';
 import { useSessionManager } from '@/features/account/sessionManager';
+import { describeSignInError } from '@/features/signIn/signInMessages';
 import type { ProviderCredential, SignInProvider } from '@/services/signIn/types';
 
 /** A sign-in that the server completes only with the code that it emailed to `email`. */
@@ -26,18 +27,6 @@ function readEmailClaim(idToken: string): string {
   const [, payload = ''] = idToken.split('.');
   const json = atob(payload.replaceAll('-', '+').replaceAll('_', '/'));
   return z.object({ email: emailSchema }).parse(JSON.parse(json)).email;
-}
-
-export function describeSignInError(error: unknown): string {
-  if (hasErrorCode(error, 'invalid_code')) return 'That code is wrong or has expired.';
-  if (hasErrorCode(error, 'email_missing'))
-    return 'That account didn’t share an email address. Continue with email instead.';
-  if (hasErrorCode(error, 'rate_limited'))
-    return 'That’s a lot of tries. Wait a few minutes, then try again.';
-  if (hasErrorCode(error, 'provider_unavailable'))
-    return 'That sign-in service isn’t answering. Try again, or continue with email.';
-  if (isConnectionError(error)) return 'Needs connection. Check your internet and try again.';
-  return 'We couldn’t sign you in. Start again, or continue with email.';
 }
 
 export function useProviderSignIn(): ProviderSignIn {

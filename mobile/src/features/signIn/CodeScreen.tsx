@@ -12,12 +12,31 @@ import { describeSignInError } from './signInMessages';
 
 const RESEND_DELAY_SECONDS = 30;
 
+/** Counts down from the clock, because timers are suspended while the member is in their mail app. */
+function useResendCountdown(): { secondsUntilResend: number; restartCountdown: () => void } {
+  const [secondsUntilResend, setSecondsUntilResend] = useState(RESEND_DELAY_SECONDS);
+  const isCounting = secondsUntilResend > 0;
+  useEffect(() => {
+    if (!isCounting) return undefined;
+    const startedAtMs = Date.now();
+    const timer = setInterval(() => {
+      const elapsedSeconds = Math.round((Date.now() - startedAtMs) / 1000);
+      setSecondsUntilResend(RESEND_DELAY_SECONDS - elapsedSeconds);
+    }, 1000);
+    return () => clearInterval(timer);
+  }, [isCounting]);
+  return {
+    secondsUntilResend,
+    restartCountdown: () => setSecondsUntilResend(RESEND_DELAY_SECONDS),
+  };
+}
+
 function CodeForm({ email }: { email: string }): ReactNode {
   const api = useApi();
   const { startSession } = useSessionManager();
   const [code, setCode] = useState('');
   const [error, setError] = useState<string>();
-  const [secondsUntilResend, setSecondsUntilResend] = useState(RESEND_DELAY_SECONDS);
+  const { secondsUntilResend, restartCountdown } = useResendCountdown();
   const showError = (cause: Error): void => setError(describeSignInError(cause));
 
   const verifyCode = useMutation({
@@ -30,17 +49,11 @@ function CodeForm({ email }: { email: string }): ReactNode {
     onSuccess() {
       setCode('');
       setError(undefined);
-      setSecondsUntilResend(RESEND_DELAY_SECONDS);
+      restartCountdown();
       showToast({ message: 'We’ve sent a new code.' });
     },
     onError: showError,
   });
-
-  useEffect(() => {
-    if (secondsUntilResend === 0) return undefined;
-    const timer = setTimeout(() => setSecondsUntilResend(secondsUntilResend - 1), 1000);
-    return () => clearTimeout(timer);
-  }, [secondsUntilResend]);
 
   function submitCode(digits: string): void {
     if (digits.length < SIGN_IN_CODE_LENGTH) setError('Enter all six digits.');

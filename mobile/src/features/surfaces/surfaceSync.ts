@@ -1,5 +1,6 @@
 import { createSignedOutSnapshot, type ExternalDose } from '@evenweek/domain';
 
+import { createSerialQueue } from '@/createSerialQueue';
 import type { Store } from '@/db/store';
 import type { Services } from '@/services/services';
 
@@ -18,15 +19,9 @@ export function createSurfaceSync(
   store: Store,
   accountId: string,
 ): SurfaceSync {
-  let lastRun: Promise<unknown> = Promise.resolve();
+  // One operation runs at a time, so that an older snapshot never replaces a newer one.
+  const enqueueTask = createSerialQueue();
   let hasEnded = false;
-
-  /** Runs one operation at a time, so that an older snapshot never replaces a newer one. */
-  function enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const run = Promise.allSettled([lastRun]).then(operation);
-    lastRun = run;
-    return run;
-  }
 
   async function drainAndPublish(): Promise<ExternalDose[]> {
     if (hasEnded) return [];
@@ -45,10 +40,10 @@ export function createSurfaceSync(
   }
 
   return {
-    syncSurfaces: () => enqueue(drainAndPublish),
+    syncSurfaces: () => enqueueTask(drainAndPublish),
     endSession() {
       hasEnded = true;
-      return enqueue(() => surfaces.publishSnapshot(createSignedOutSnapshot()));
+      return enqueueTask(() => surfaces.publishSnapshot(createSignedOutSnapshot()));
     },
   };
 }

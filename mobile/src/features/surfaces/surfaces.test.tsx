@@ -31,7 +31,7 @@ const NEW_STEP = createSave('titrationStep', {
   startDate: '2027-01-11',
 });
 
-async function setUp(records: RecordWrite[] = [], now = TEST_NOW) {
+async function createSurfaceFixture(records: RecordWrite[] = [], now = TEST_NOW) {
   const { services, session, store } = await createMember({ records, now });
   const accountId = session.account.id;
   const buildTap = (overrides: Partial<ExternalDose> = {}): ExternalDose => ({
@@ -57,7 +57,7 @@ async function setUp(records: RecordWrite[] = [], now = TEST_NOW) {
 
 describe('submitExternalDose', () => {
   test('keeps the time of a tap that arrives days later', async () => {
-    const { buildTap, submit, readDoses } = await setUp([], '2027-01-15T12:00Z');
+    const { buildTap, submit, readDoses } = await createSurfaceFixture([], '2027-01-15T12:00Z');
 
     await submit(buildTap({ source: 'watch' }));
 
@@ -67,7 +67,7 @@ describe('submitExternalDose', () => {
   });
 
   test('logs a double tap once', async () => {
-    const { buildTap, submit } = await setUp();
+    const { buildTap, submit } = await createSurfaceFixture();
 
     const outcomes = await Promise.all([
       submit(buildTap()),
@@ -78,7 +78,7 @@ describe('submitExternalDose', () => {
   });
 
   test('does not restore a deleted dose when its tap is replayed', async () => {
-    const { store, buildTap, submit, readDoses } = await setUp();
+    const { store, buildTap, submit, readDoses } = await createSurfaceFixture();
     const tap = buildTap();
     await submit(tap);
     await store.writeRecords([createDeletion('doseLog', tap.id)]);
@@ -89,7 +89,7 @@ describe('submitExternalDose', () => {
   });
 
   test('does not bring back a discarded tap when it is replayed', async () => {
-    const { store, buildTap, submit } = await setUp([EARLIER_DOSE]);
+    const { store, buildTap, submit } = await createSurfaceFixture([EARLIER_DOSE]);
     const tap = buildTap();
     await submit(tap);
     await settleExternalDose(store, tap.id);
@@ -98,7 +98,7 @@ describe('submitExternalDose', () => {
   });
 
   test('ignores a tap made under another account', async () => {
-    const { buildTap, submit, readDoses } = await setUp();
+    const { buildTap, submit, readDoses } = await createSurfaceFixture();
 
     const outcome = await submit(buildTap({ accountId: 'other-account' }));
 
@@ -106,7 +106,7 @@ describe('submitExternalDose', () => {
   });
 
   test('never logs a time in the future', async () => {
-    const { buildTap, submit, readDoses } = await setUp();
+    const { buildTap, submit, readDoses } = await createSurfaceFixture();
 
     await submit(buildTap({ takenAtMs: NOW_MS + HOUR_MS }));
 
@@ -116,7 +116,7 @@ describe('submitExternalDose', () => {
 
 describe('the queue', () => {
   test('is handled in the order of the taps, and emptied', async () => {
-    const { services, store, accountId, buildTap, readDoses } = await setUp();
+    const { services, store, accountId, buildTap, readDoses } = await createSurfaceFixture();
     services.surfaces.queuedDoses = [buildTap(), buildTap({ takenAtMs: TAP_MS - 7 * DAY_MS })];
 
     await createSurfaceSync(services, store, accountId).syncSurfaces();
@@ -126,7 +126,7 @@ describe('the queue', () => {
   });
 
   test('keeps a tap whose write failed', async () => {
-    const { services, store, accountId, buildTap } = await setUp();
+    const { services, store, accountId, buildTap } = await createSurfaceFixture();
     const failingStore = { ...store, writeRecords: () => Promise.reject(new Error('disk full')) };
     services.surfaces.queuedDoses = [buildTap()];
 
@@ -138,7 +138,7 @@ describe('the queue', () => {
   });
 
   test('shows no member data after the session ends, even with a sync in progress', async () => {
-    const { services, store, accountId } = await setUp();
+    const { services, store, accountId } = await createSurfaceFixture();
     const { syncSurfaces, endSession } = createSurfaceSync(services, store, accountId);
 
     await Promise.all([syncSurfaces(), endSession(), syncSurfaces()]);
@@ -149,7 +149,7 @@ describe('the queue', () => {
 
 describe('the background widget handler', () => {
   test('logs a tap and returns the logged state', async () => {
-    const { services, buildTap } = await setUp();
+    const { services, buildTap } = await createSurfaceFixture();
     registerSurfaces(services);
 
     const snapshot = await services.surfaces.widgetHandler?.(buildTap());
@@ -158,7 +158,7 @@ describe('the background widget handler', () => {
   });
 
   test('logs nothing without a session', async () => {
-    const { services, buildTap, readDoses } = await setUp();
+    const { services, buildTap, readDoses } = await createSurfaceFixture();
     await writeSession(services.secureStorage, null);
     registerSurfaces(services);
 
@@ -170,7 +170,7 @@ describe('the background widget handler', () => {
 
 describe('in the app', () => {
   async function reviewQueuedTap(records: RecordWrite[]) {
-    const context = await setUp(records);
+    const context = await createSurfaceFixture(records);
     context.services.surfaces.queueDose(context.buildTap());
     const user = await launchApp(context.services);
     const press = async (name: string) => user.press(await screen.findByRole('button', { name }));
@@ -179,7 +179,7 @@ describe('in the app', () => {
   }
 
   test('a tap that arrives while the app is open is logged and announced', async () => {
-    const { services, buildTap } = await setUp();
+    const { services, buildTap } = await createSurfaceFixture();
     await launchApp(services);
 
     await act(async () => services.surfaces.queueDose(buildTap({ source: 'watch' })));
@@ -188,7 +188,7 @@ describe('in the app', () => {
   });
 
   test('the surfaces refresh after a meal is logged', async () => {
-    const { services, store } = await setUp();
+    const { services, store } = await createSurfaceFixture();
     await launchApp(services);
 
     await act(() => store.writeRecords([createSave('mealLog', buildMealLog({ proteinG: 30 }))]));
@@ -248,7 +248,7 @@ describe('in the app', () => {
   });
 
   test('the assistant’s link logs the usual amount only after a tap', async () => {
-    const { services, readDoses } = await setUp();
+    const { services, readDoses } = await createSurfaceFixture();
     const user = await launchApp(services, '/assistant?doseMg=50');
     const logButton = await screen.findByRole('button', { name: 'Log 5 mg' });
     expect(await readDoses()).toEqual([]);
@@ -261,7 +261,7 @@ describe('in the app', () => {
   });
 
   test('the assistant’s dose and a widget tap moments earlier are one dose', async () => {
-    const { services, buildTap, submit, readDoses } = await setUp();
+    const { services, buildTap, submit, readDoses } = await createSurfaceFixture();
     await submit(buildTap({ takenAtMs: NOW_MS - 30_000 }));
     const user = await launchApp(services, '/assistant');
 
@@ -272,7 +272,7 @@ describe('in the app', () => {
   });
 
   test('a duplicate from the assistant waits for confirmation', async () => {
-    const { services, readPendingDoses } = await setUp([EARLIER_DOSE]);
+    const { services, readPendingDoses } = await createSurfaceFixture([EARLIER_DOSE]);
     const user = await launchApp(services, '/assistant');
 
     await user.press(await screen.findByRole('button', { name: 'Review dose' }));

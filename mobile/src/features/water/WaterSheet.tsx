@@ -11,7 +11,7 @@ import {
 import { useState, type ReactNode } from 'react';
 
 import { useStore } from '@/db/store';
-import { Button, Chip, NumberField, Row, Sheet } from '@/design';
+import { Button, Chip, DiscardSheet, NumberField, Row, Sheet } from '@/design';
 import { useProfile } from '@/features/profile/queries';
 import { VOLUME_UNIT_LABELS } from '@/features/profile/unitOptions';
 import { writeWithUndo } from '@/features/undo/undo';
@@ -21,21 +21,31 @@ import { useServices } from '@/services/services';
 import { recordWater } from './recordWater';
 
 const PRESET_VOLUMES_ML: Record<VolumeUnit, number[]> = {
-  ml: [150, 250, 330, 500, 750],
-  floz: [4, 8, 12, 16, 24].map((fluidOunces) => fluidOunces * ML_PER_FL_OZ),
+  ml: [150, 250, 330, 500],
+  floz: [4, 8, 12, 16].map((fluidOunces) => fluidOunces * ML_PER_FL_OZ),
 };
 
-interface WaterFormProps {
+interface WaterSheetProps {
+  isOpen: boolean;
   /** The log to edit. Without it, the form adds one. */
   log?: WaterLog;
   onClose: () => void;
 }
 
-function WaterForm({ log, onClose }: WaterFormProps): ReactNode {
+interface WaterFormProps extends Pick<WaterSheetProps, 'log'> {
+  /** The unsaved text to start with, or null if nothing was typed. */
+  initialDraft: string | null;
+  onDraftChange: (text: string) => void;
+  onSaved: () => void;
+}
+
+function WaterForm({ log, initialDraft, onDraftChange, onSaved }: WaterFormProps): ReactNode {
   const store = useStore();
   const { locale } = useServices();
   const { volumeUnit } = useProfile();
-  const [text, setText] = useState(log ? convertVolumeToText(log.ml, volumeUnit) : '');
+  const [text, setText] = useState(
+    initialDraft ?? (log ? convertVolumeToText(log.ml, volumeUnit) : ''),
+  );
   const [error, setError] = useState<string>();
 
   async function saveVolume(ml: number): Promise<void> {
@@ -46,7 +56,7 @@ function WaterForm({ log, onClose }: WaterFormProps): ReactNode {
         `Changed to ${formatVolume(ml, volumeUnit)}`,
       );
     else await recordWater(store, ml, volumeUnit, getCurrentMoment(locale));
-    onClose();
+    onSaved();
   }
 
   async function saveTypedVolume(): Promise<void> {
@@ -57,6 +67,7 @@ function WaterForm({ log, onClose }: WaterFormProps): ReactNode {
 
   function changeText(value: string): void {
     setText(value);
+    onDraftChange(value);
     setError(undefined);
   }
 
@@ -79,14 +90,31 @@ function WaterForm({ log, onClose }: WaterFormProps): ReactNode {
   );
 }
 
-export function WaterSheet({
-  isOpen,
-  log,
-  onClose,
-}: WaterFormProps & { isOpen: boolean }): ReactNode {
+export function WaterSheet({ isOpen, log, onClose }: WaterSheetProps): ReactNode {
+  const [draft, setDraft] = useState<string | null>(null);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function closeSheet(): void {
+    setDraft(null);
+    setIsConfirmingDiscard(false);
+    onClose();
+  }
+
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={log ? 'Edit water' : 'Log water'}>
-      <WaterForm log={log} onClose={onClose} />
-    </Sheet>
+    <>
+      <Sheet
+        isOpen={isOpen && !isConfirmingDiscard}
+        onClose={() => (draft ? setIsConfirmingDiscard(true) : closeSheet())}
+        title={log ? 'Edit water' : 'Log water'}
+      >
+        <WaterForm log={log} initialDraft={draft} onDraftChange={setDraft} onSaved={closeSheet} />
+      </Sheet>
+      <DiscardSheet
+        isOpen={isConfirmingDiscard}
+        onClose={() => setIsConfirmingDiscard(false)}
+        title="Discard this amount?"
+        onConfirm={closeSheet}
+      />
+    </>
   );
 }

@@ -1,14 +1,14 @@
 import { findMedicineProduct } from '@evenweek/domain';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
-import { Column, FieldError, Notice, OptionTile } from '@/design';
+import { Column, FieldError, OptionTile } from '@/design';
 import { DoseAmountField } from '@/features/medication/DoseAmountField';
 import { MedicineFields } from '@/features/medication/MedicineFields';
 import type { MedicineValues } from '@/features/medication/medicineForm';
 import { ScheduleFields } from '@/features/medication/ScheduleFields';
 
 import { findHighDoseQuestion } from '../parseOnboarding';
+import { HighDoseNotice } from './HighDoseNotice';
 import type { StepProps } from './stepProps';
 
 export function MedicineStep({ form }: StepProps): ReactNode {
@@ -33,12 +33,7 @@ export function DoseStep({ form: { values, errors, setValues } }: StepProps): Re
       />
       {highDoseQuestion !== null && (
         <Column gap="sm">
-          <Notice
-            tone="full"
-            icon={TriangleAlert}
-            title="Is that right?"
-            message={highDoseQuestion}
-          />
+          <HighDoseNotice question={highDoseQuestion} />
           <OptionTile
             role="checkbox"
             title="Yes, that’s my dose"

@@ -16,6 +16,8 @@ import {
 } from '@/design';
 
 import type { TitrationStepValues } from '../onboardingDraft';
+import { findHighDoseQuestion } from '../parseOnboarding';
+import { HighDoseNotice } from './HighDoseNotice';
 import type { StepProps } from './stepProps';
 
 export function TitrationStep({ form: { values, errors, setValues } }: StepProps): ReactNode {
@@ -54,6 +56,7 @@ export function TitrationStep({ form: { values, errors, setValues } }: StepProps
             value={step.doseMg}
             onChangeText={(doseMg) => updateStep(index, { doseMg })}
           />
+          <HighDoseNotice question={findHighDoseQuestion({ ...values, doseMg: step.doseMg })} />
           <DateField
             label="From"
             value={step.startDate}
