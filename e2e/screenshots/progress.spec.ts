@@ -41,6 +41,8 @@ test('progress and measurements', async ({ page, openApp }) => {
   await captureScreen(page, 'progress-readout');
 
   await page.getByRole('button', { name: 'Add weight' }).click();
+  // A click during the slide-in would scroll the sheet's container.
+  await expect(page.getByRole('button', { name: 'Save weight' })).toBeInViewport({ ratio: 1 });
   await page.getByRole('button', { name: 'Decrease weight' }).click();
   await dragAcross(page, page.getByTestId('ruler'), 0.4, 0.6);
   await captureScreen(page, 'measurement-sheet');

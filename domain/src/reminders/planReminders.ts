@@ -24,7 +24,7 @@ import {
 import { findLastTabletAtMs, isSemaglutideTablet, TABLET_FASTING_MS } from './tabletTiming';
 
 /** iOS keeps only the 64 soonest requests. */
-export const MAX_PENDING_REMINDER_COUNT = 64;
+const MAX_PENDING_REMINDER_COUNT = 64;
 const DOSE_REMINDER_COUNT = 21;
 const TITRATION_REMINDER_COUNT = 3;
 const WEIGH_IN_DAY_COUNT = 28;

@@ -13,8 +13,8 @@ export interface ShotDayTotals {
   observedDayCount: number;
 }
 
-export const MIN_FINDING_DAY_COUNT = 5;
-export const MIN_FINDING_SHOT_COUNT = 3;
+const MIN_FINDING_DAY_COUNT = 5;
+const MIN_FINDING_SHOT_COUNT = 3;
 /** About 5% shared between the 13 one-day and two-day windows of a week. */
 const PEAK_SIGNIFICANCE = 0.004;
 const CHANGE_SIGNIFICANCE = 0.025;

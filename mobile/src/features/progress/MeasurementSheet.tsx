@@ -2,8 +2,9 @@ import { MEASUREMENT_LABELS, type MeasurementType } from '@evenweek/domain';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { Button, Column, ConfirmSheet, Row, SegmentedControl, Sheet, Skeleton } from '@/design';
+import { Button, ConfirmSheet, SegmentedControl, Sheet, Skeleton } from '@/design';
 
+import { ButtonPair } from './ButtonPair';
 import { MeasurementFields } from './measurement/MeasurementFields';
 import { MEASUREMENT_OPTIONS } from './measurement/measurementKinds';
 import { useLatestMeasurements } from './measurement/queries';
@@ -40,15 +41,15 @@ function SheetForm({
   return (
     <>
       <MeasurementFields form={form} />
-      <Row>
-        <Button label="History" variant="outline" onPress={onOpenHistory} />
-        <Column isFlexible>
+      <ButtonPair
+        primary={
           <Button
             label={`Save ${MEASUREMENT_LABELS[form.type].toLowerCase()}`}
             onPress={saveEntry}
           />
-        </Column>
-      </Row>
+        }
+        secondary={<Button label="History" variant="outline" onPress={onOpenHistory} />}
+      />
     </>
   );
 }
@@ -117,7 +118,7 @@ export function MeasurementSheet({
       <ConfirmSheet
         isOpen={blockedAction !== null}
         onClose={() => setBlockedAction(null)}
-        title="Discard this measurement?"
+        title="Discard this entry?"
         message="What you entered hasn’t been saved."
         confirmLabel="Discard"
         cancelLabel="Keep editing"

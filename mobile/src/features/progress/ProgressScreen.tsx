@@ -3,7 +3,8 @@ import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactNode } from 'react';
 
-import { Button, Screen, Skeleton } from '@/design';
+import { Button, IconButton, Screen, Skeleton } from '@/design';
+import { useIsNarrow } from '@/features/plan/useIsNarrow';
 import { PremiumGate } from '@/features/premium/PremiumOffer';
 import { PatternSummary } from '@/features/symptoms/PatternCards';
 
@@ -15,6 +16,20 @@ import { MeasurementTiles } from './MeasurementTiles';
 import { useProgressSummary } from './queries';
 import { DEFAULT_TIMELINE_RANGE, useTimeline } from './timeline/useTimeline';
 import { WeightCard } from './WeightCard';
+
+/** Below this width, a labelled button would break the title. */
+const FULL_HEADER_WIDTH = 240;
+
+function ReportButton(): ReactNode {
+  const isNarrow = useIsNarrow(FULL_HEADER_WIDTH);
+  const buttonProps = {
+    icon: FileText,
+    variant: 'soft',
+    onPress: () => router.push('/report'),
+  } as const;
+  if (isNarrow) return <IconButton accessibilityLabel="Report" {...buttonProps} />;
+  return <Button label="Report" isCompact {...buttonProps} />;
+}
 
 function ProgressCards({ onAdd }: { onAdd: (type: MeasurementType) => void }): ReactNode {
   const [range, setRange] = useState(DEFAULT_TIMELINE_RANGE);
@@ -52,19 +67,7 @@ export function ProgressScreen(): ReactNode {
   const [sheetType, setSheetType] = useState<MeasurementType | null>(null);
   return (
     <PremiumGate feature="progress" title="Progress" isTab>
-      <Screen
-        title="Progress"
-        isTab
-        headerRight={
-          <Button
-            label="Report"
-            icon={FileText}
-            variant="soft"
-            isCompact
-            onPress={() => router.push('/report')}
-          />
-        }
-      >
+      <Screen title="Progress" isTab headerRight={<ReportButton />}>
         <ProgressCards onAdd={setSheetType} />
         <MeasurementSheet
           isOpen={sheetType !== null}

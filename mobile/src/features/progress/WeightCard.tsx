@@ -21,6 +21,7 @@ import {
 import { useProfile } from '@/features/profile/queries';
 import { useToday } from '@/services/clock';
 
+import { ButtonPair } from './ButtonPair';
 import { MeasurementFigure } from './MeasurementFigure';
 import { TimelineChart } from './timeline/TimelineChart';
 import { describeSeries } from './timeline/timelineText';
@@ -98,18 +99,18 @@ export function WeightCard({
         value={range}
         onChange={onRangeChange}
       />
-      <Row>
-        <Column isFlexible>
-          <Button label="Add weight" icon={Plus} isCompact onPress={onAdd} />
-        </Column>
-        <Button
-          label="History"
-          accessibilityLabel="Weight history"
-          variant="outline"
-          isCompact
-          onPress={() => router.push('/measurement/history')}
-        />
-      </Row>
+      <ButtonPair
+        primary={<Button label="Add weight" icon={Plus} isCompact onPress={onAdd} />}
+        secondary={
+          <Button
+            label="History"
+            accessibilityLabel="Weight history"
+            variant="outline"
+            isCompact
+            onPress={() => router.push('/measurement/history')}
+          />
+        }
+      />
     </Card>
   );
 }

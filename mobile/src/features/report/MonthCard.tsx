@@ -77,7 +77,7 @@ export function MonthCard({
           onPress={() => onChange(addReportMonths(month, -1))}
         />
         <Column isFlexible aria-live="polite">
-          <Text role="heading" variant="heading" isCentered>
+          <Text role="heading" variant="heading" maxFontSizeMultiplier={1.2} isCentered>
             {formatReportMonth(month)}
           </Text>
           <Text variant="caption" color="textMuted" isCentered>

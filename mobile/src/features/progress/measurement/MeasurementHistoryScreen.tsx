@@ -19,6 +19,7 @@ import {
   Skeleton,
 } from '@/design';
 import { PagedList } from '@/design/components/PagedList';
+import { useIsNarrow } from '@/features/plan/useIsNarrow';
 import { useProfile } from '@/features/profile/queries';
 import { useToday } from '@/services/clock';
 
@@ -28,6 +29,8 @@ import { MEASUREMENT_KINDS, MEASUREMENT_OPTIONS, parseMeasurementType } from './
 import { useMeasurementHistory } from './queries';
 
 const PAGE_SIZE = 100;
+/** Below this width, the change moves under the value. */
+const FULL_ROW_WIDTH = 190;
 
 function HistoryRow({
   entry,
@@ -39,11 +42,14 @@ function HistoryRow({
   const profile = useProfile();
   const today = useToday();
   const { id, type, value, localDate } = entry;
+  const isNarrow = useIsNarrow(FULL_ROW_WIDTH);
+  const date = formatEntryLabel(localDate, today);
+  const change = previous && formatMeasurementChange(type, value - previous.value, profile);
   return (
     <ListRow
       title={formatMeasurement(type, value, profile)}
-      subtitle={formatEntryLabel(localDate, today)}
-      value={previous && formatMeasurementChange(type, value - previous.value, profile)}
+      subtitle={isNarrow && change ? `${date}, ${change}` : date}
+      value={isNarrow ? undefined : change}
       onPress={() => router.push({ pathname: '/measurement/log', params: { id } })}
     />
   );
@@ -66,7 +72,7 @@ export function MeasurementHistoryScreen(): ReactNode {
   );
   return (
     <Screen
-      title="Measurements"
+      title="History"
       isScrollable={false}
       headerRight={
         <IconButton

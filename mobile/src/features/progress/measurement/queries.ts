@@ -7,7 +7,7 @@ import { useLocalQuery } from '@/db/useLocalQuery';
 
 export type LatestMeasurements = Partial<Record<MeasurementType, Measurement>>;
 
-export async function readLatestMeasurements(db: Database): Promise<LatestMeasurements> {
+async function readLatestMeasurements(db: Database): Promise<LatestMeasurements> {
   const conditions = MEASUREMENT_TYPES.map((type) => {
     const latestDate = db
       .select({ date: max(measurements.localDate) })
