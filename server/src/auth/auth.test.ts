@@ -174,6 +174,23 @@ describe('sign-in codes', () => {
   });
 });
 
+describe('the limit on requests from one IP address', () => {
+  test.each([
+    ['2001:db8:0:1::1', '2001:db8:0:1::2', 429],
+    ['2001:db8:0:2::1', '2001:db8:0:3::1', 204],
+    ['::ffff:192.0.2.1', '::ffff:192.0.2.2', 204],
+  ])('after %s reaches it, %s gets %i', async (firstAddress, secondAddress, expectedStatus) => {
+    const { app, email } = await createAuthServer({
+      rateLimits: { ...DEFAULT_RATE_LIMITS, addressRequestsPerMinute: 1 },
+    });
+    const requestCodeFrom = (remoteAddress) =>
+      app.inject({ method: 'POST', url: '/auth/code', payload: { email }, remoteAddress });
+    await requestCodeFrom(firstAddress);
+
+    expect((await requestCodeFrom(secondAddress)).statusCode).toBe(expectedStatus);
+  });
+});
+
 describe('sessions', () => {
   test('a request with no token gets 401', async () => {
     const { app } = await createTestServer();

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@evenweek/domain';
 import { sql } from 'drizzle-orm';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import ipaddr from 'ipaddr.js';
 
 import { rateLimits } from '../db/tables/accounts';
 import type { CoreDependencies } from '../dependencies';
@@ -60,11 +61,18 @@ export async function enforceRateLimit(
   );
 }
 
+/** Returns an IPv4 address, or the /64 prefix of an IPv6 address, since one client controls that whole range. */
+function getClientNetwork(ipAddress: string): string {
+  if (!ipaddr.isValid(ipAddress)) return ipAddress;
+  const address = ipaddr.process(ipAddress);
+  return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
+}
+
 /** An `onRequest` hook for routes that need no session. */
 export async function limitByAddress(request: FastifyRequest, reply: FastifyReply): Promise<void> {
   const { dependencies } = request.server;
   await enforceRateLimit(dependencies, reply, {
-    key: `${request.routeOptions.url} ${request.ip}`,
+    key: `${request.routeOptions.url} ${getClientNetwork(request.ip)}`,
     maximumCount: dependencies.rateLimits.addressRequestsPerMinute,
     windowMs: MINUTE_MS,
   });
