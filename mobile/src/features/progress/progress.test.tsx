@@ -121,8 +121,6 @@ describe('logging a measurement', () => {
 });
 
 describe('unsaved input in the measurement sheet', () => {
-  const SHEET_CLOSE_MS = 300;
-
   async function typeWeightInSheet() {
     const member = await renderApp({ url: '/progress' });
     await member.user.press(await screen.findByRole('button', { name: 'Add weight' }));
@@ -143,7 +141,6 @@ describe('unsaved input in the measurement sheet', () => {
     const { user } = await typeWeightInSheet();
     await user.press(screen.getByRole('button', { name: 'Close' }));
     await user.press(await screen.findByRole('button', { name: 'Discard' }));
-    await act(() => jest.advanceTimersByTimeAsync(SHEET_CLOSE_MS));
 
     await user.press(await screen.findByRole('button', { name: 'Add weight' }));
 

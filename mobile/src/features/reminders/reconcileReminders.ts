@@ -5,6 +5,7 @@ import {
   type ReminderInput,
 } from '@evenweek/domain';
 
+import { createSerialQueue } from '@/createSerialQueue';
 import type { Store } from '@/db/store';
 import { getCurrentMoment } from '@/services/clock';
 import type { Notifications } from '@/services/notifications/types';
@@ -25,12 +26,7 @@ interface ReconcileOptions {
 }
 
 // The scheduler is shared by the whole process, so changes to it run one at a time.
-let queueTail: Promise<void> = Promise.resolve();
-
-function enqueue(task: () => Promise<void>): Promise<void> {
-  queueTail = queueTail.then(task, task);
-  return queueTail;
-}
+const enqueueTask = createSerialQueue();
 
 async function applyPlan(
   { services: { notifications }, accountId }: ReminderContext,
@@ -76,7 +72,7 @@ export function reconcileReminders(
   context: ReminderContext,
   { shouldRescheduleAll = false }: ReconcileOptions = {},
 ): Promise<void> {
-  return enqueue(async () => {
+  return enqueueTask(async () => {
     const { notifications, locale } = context.services;
     const storedInput = await readReminderInput(context.store.db);
     if (!storedInput || (await notifications.getPermission()) !== 'granted')
@@ -89,5 +85,5 @@ export function reconcileReminders(
 
 /** Waits for a reconciliation in progress, so that it cannot schedule anything afterwards. */
 export function clearReminders(notifications: Notifications): Promise<void> {
-  return enqueue(notifications.clear);
+  return enqueueTask(notifications.clear);
 }

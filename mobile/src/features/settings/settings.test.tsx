@@ -7,16 +7,13 @@ import { APPEARANCE } from '@/features/account/appearance';
 import { readPreferences, readProfile, readTargetOverrides } from '@/features/profile/queries';
 
 import { createFakeServices } from '../../../test/createFakeServices';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp, type TestUser } from '../../../test/renderApp';
 
 async function replaceText(user: TestUser, label: string, text: string): Promise<void> {
   const field = await screen.findByLabelText(label);
   await user.clear(field);
   await user.type(field, text);
-}
-
-async function pressButton(user: TestUser, name: string): Promise<void> {
-  await user.press(await screen.findByRole('button', { name }));
 }
 
 describe('targets', () => {
