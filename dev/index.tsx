@@ -21,13 +21,14 @@ function loadNativeServices(): NativeServices {
   return require('@/services/createNativeServices').createNativeServices();
 }
 
-function createServices(): Services {
-  if (Platform.OS === 'web') {
-    emulateFontScale();
-    // End-to-end tests start a server on a free port, and store its address under this key.
-    const apiUrl = localStorage.getItem('apiUrl') ?? `http://${location.hostname}:${API_PORT}`;
-    return { ...createStandInSdkServices(apiUrl), ...createStandInNativeServices() };
-  }
+function createBrowserServices(): Services {
+  emulateFontScale();
+  // End-to-end tests start a server on a free port, and store its address under this key.
+  const apiUrl = localStorage.getItem('apiUrl') ?? `http://${location.hostname}:${API_PORT}`;
+  return { ...createStandInSdkServices(apiUrl), ...createStandInNativeServices() };
+}
+
+function createPhoneServices(): Services {
   // The server runs on the computer that serves the bundle.
   const [host] = (Constants.expoConfig?.hostUri ?? 'localhost').split(':');
   return {
@@ -36,4 +37,4 @@ function createServices(): Services {
   };
 }
 
-registerApp(createServices());
+registerApp(Platform.OS === 'web' ? createBrowserServices() : createPhoneServices());

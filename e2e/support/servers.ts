@@ -6,7 +6,8 @@ import path from 'node:path';
 
 import sirv from 'sirv';
 
-const DEV_DIRECTORY = path.join(__dirname, '../../dev');
+// __dirname is not valid when tsx imports this CommonJS module from a benchmark.
+const DEV_DIRECTORY = path.dirname(require.resolve('../../dev/package.json'));
 
 export interface RunningServer {
   url: string;
@@ -15,7 +16,7 @@ export interface RunningServer {
 
 /** Starts the dev server with its own temporary database. `environment` adds to this process's variables. */
 export async function startApi(environment: Record<string, string> = {}): Promise<RunningServer> {
-  const child = fork(path.join(__dirname, 'serveApi.mts'), {
+  const child = fork(require.resolve('./serveApi.mts'), {
     execArgv: ['--import', 'tsx'],
     env: { ...process.env, ...environment },
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
