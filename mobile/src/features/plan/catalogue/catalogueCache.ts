@@ -8,13 +8,17 @@ import { useLocalQuery } from '@/db/useLocalQuery';
 
 import bundledCatalogue from './catalogue.generated.json';
 
+/** A test validates it, which saves doing so at every launch. */
+const BUNDLED_CATALOGUE = bundledCatalogue as Catalogue;
+
 /** Validated on every read, since an earlier version of the app may have written it. */
 const DOWNLOADED_CATALOGUE: LocalValue<unknown> = { key: 'catalogue', defaultValue: null };
 
 /** Returns the last valid download, or else the catalogue bundled with the app. */
 export async function readCatalogue(db: Database): Promise<Catalogue> {
-  const downloaded = catalogueSchema.safeParse(await readLocalValue(db, DOWNLOADED_CATALOGUE));
-  return downloaded.data ?? catalogueSchema.parse(bundledCatalogue);
+  const download = await readLocalValue(db, DOWNLOADED_CATALOGUE);
+  if (download === null) return BUNDLED_CATALOGUE;
+  return catalogueSchema.safeParse(download).data ?? BUNDLED_CATALOGUE;
 }
 
 export function useCatalogue(): Catalogue | undefined {
