@@ -104,6 +104,7 @@ test('call', async ({ page, context, openApp }) => {
       helpLines: [{ label: 'Call 999', phoneNumber: '999' }],
     }),
   );
+  await expect(page.getByTestId('current-word')).toBeInViewport();
   await captureScreen(page, 'call-urgent');
 
   await server.dropConnection();

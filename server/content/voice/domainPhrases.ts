@@ -1,6 +1,6 @@
 /*
- * Model-written phrases from which the domain decoder estimates its language model. It recognises
- * other sequences of the same words too. Spelling is American and lower case, as in the Vosk model.
+ * Model-written phrases for the domain decoder's language model, beside the coach's own content.
+ * It recognises other sequences of the same words too. Spelling is American and lower case, as in the Vosk model.
  * Braces list alternatives: "{a|b} c" stands for "a c" and "b c".
  */
 const PHRASE_PATTERNS = [

@@ -73,6 +73,7 @@ export function SpokenReply({
     setPlayedWordCount(countPlayedWords(reply.words, session.getPlaybackPositionMs())),
   );
   const currentIndex = isActive ? playedWordCount - 1 : Infinity;
+  const cutWordIndex = reply.isInterrupted ? reply.words.length - 1 : null;
 
   const reportCurrentWord = useEffectEvent(onCurrentWordChange);
   useEffect(() => {
@@ -89,12 +90,11 @@ export function SpokenReply({
       {reply.words.map(({ text }, index) => (
         <Word
           key={index}
-          text={text}
+          text={index === cutWordIndex ? `${text}…` : text}
           status={getWordStatus(index, currentIndex)}
           ref={index === currentIndex ? currentWordRef : undefined}
         />
       ))}
-      {reply.isInterrupted && <Word text="…" status="upcoming" />}
     </View>
   );
 }

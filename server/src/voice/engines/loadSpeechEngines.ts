@@ -16,7 +16,7 @@ import { loadVoskModel } from './voskModel';
 import { WorkerPool } from './workerPool';
 
 const SYNTHESIS_WORKER_COUNT = 2;
-const WARM_UP_TEXT = 'What should I eat when I feel sick, and how much protein is in my next meal?';
+const WARM_UP_TEXT = 'What should I eat when I feel sick?';
 
 export interface SpeechSettings {
   /** Null turns recognition off. */

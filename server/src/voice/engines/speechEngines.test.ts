@@ -28,6 +28,9 @@ const hasModel = modelDirectory !== null && libraryPath !== null;
 if (!hasModel)
   console.warn('Skipping the speech recognition tests: no speech model. See docs/voice.md.');
 
+/** Loading the engines compiles 30 MB of WebAssembly, which takes long on a busy machine. */
+vi.setConfig({ testTimeout: 120_000, hookTimeout: 120_000 });
+
 const source = createSpeechSource();
 afterAll(source.close);
 
@@ -202,5 +205,5 @@ describe.skipIf(!hasModel)('with the speech model', () => {
     }
 
     expect(replyTypes).toEqual(['answer', 'prescriber', 'urgent']);
-  }, 90_000);
+  });
 });

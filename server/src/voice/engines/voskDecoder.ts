@@ -65,10 +65,7 @@ export class VoskDecoder {
   }
 
   free(): Promise<void> {
-    return this.enqueue(async () => {
-      await this.library.freeRecognizer(this.recognizer);
-      await this.library.trimHeap(0);
-    });
+    return this.enqueue(() => this.library.freeRecognizer(this.recognizer));
   }
 
   private async decodeSamples(samples: Int16Array): Promise<void> {

@@ -2,11 +2,11 @@ import { copyFile, mkdir, mkdtemp, readFile, rm, symlink, writeFile } from 'node
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { listGrammarPhrases } from './domainGrammar';
 import type { RecognizedWord, Recognizer } from './types';
 import { UNKNOWN_WORD, VoskDecoder } from './voskDecoder';
 import { loadVoskLibrary, type Pointer, type VoskLibrary } from './voskLibrary';
-import { VoskRecognizer } from './voskRecognizer';
-import { DOMAIN_PHRASES } from '../../../content/voice/domainPhrases';
+import { VoskRecognizer, type DecoderPair } from './voskRecognizer';
 
 export interface VoskModel {
   /** A decoder builds its search graph as it runs, so a new one first decodes `warmUpSpeech`. */
@@ -19,6 +19,9 @@ export interface VoskModel {
 
 /** A narrower search than the model's own (3000 states, beam 10), for about half the memory and CPU. */
 const DECODER_OPTIONS = ['--min-active=100', '--max-active=600', '--beam=9'];
+
+/** Decoding and WebAssembly compilation free hundreds of MB, which the allocator would keep. */
+const HEAP_TRIM_INTERVAL_MS = 2000;
 
 /** Vosk reads decoder options only from the model's directory, so it loads a linked copy that has ours. */
 async function loadModelWithOptions(library: VoskLibrary, directory: string): Promise<Pointer> {
@@ -42,26 +45,33 @@ export async function loadVoskModel(libraryPath: string, directory: string): Pro
   const library = await loadVoskLibrary(libraryPath);
   const model = await loadModelWithOptions(library, directory);
   if (!model) throw new Error(`SPEECH_MODEL_DIR ${directory} does not hold a valid Vosk model`);
+  const grammarPhrases = [...listGrammarPhrases(), UNKNOWN_WORD];
   const idleRecognizers: VoskRecognizer[] = [];
+  const trimTimer = setInterval(() => void library.trimHeap(0), HEAP_TRIM_INTERVAL_MS).unref();
 
-  async function createWarmDecoder(warmUpSpeech: Int16Array): Promise<VoskDecoder> {
-    const decoder = await VoskDecoder.create(library, model);
-    await decoder.finishSegment(warmUpSpeech);
-    await library.trimHeap(0);
-    return decoder;
+  async function createDecoders(): Promise<DecoderPair> {
+    const [general, domain] = await Promise.all([
+      VoskDecoder.create(library, model),
+      VoskDecoder.create(library, model, grammarPhrases),
+    ]);
+    return { general, domain };
+  }
+
+  async function createWarmDecoders(warmUpSpeech: Int16Array): Promise<DecoderPair> {
+    const decoders = await createDecoders();
+    await decoders.general.finishSegment(warmUpSpeech);
+    return decoders;
   }
 
   async function acquireRecognizer(warmUpSpeech: Int16Array): Promise<Recognizer> {
     const idleRecognizer = idleRecognizers.pop();
     if (idleRecognizer) return idleRecognizer;
-    const [general, domain] = await Promise.all([
-      createWarmDecoder(warmUpSpeech),
-      VoskDecoder.create(library, model, [...DOMAIN_PHRASES, UNKNOWN_WORD]),
-    ]);
+    const decoders = await createDecoders();
+    // The warm-up runs during the greeting. If the decoder fails, the call's own audio reports it.
+    decoders.general.finishSegment(warmUpSpeech).catch(() => undefined);
     return new VoskRecognizer(
-      general,
-      domain,
-      () => createWarmDecoder(warmUpSpeech),
+      decoders,
+      () => createWarmDecoders(warmUpSpeech),
       (recognizer) => idleRecognizers.push(recognizer),
     );
   }
@@ -77,6 +87,7 @@ export async function loadVoskModel(libraryPath: string, directory: string): Pro
       }
     },
     async close() {
+      clearInterval(trimTimer);
       await Promise.all(idleRecognizers.splice(0).map((recognizer) => recognizer.free()));
       await library.freeModel(model);
     },

@@ -1,49 +1,59 @@
 import type { Recognition, Recognizer } from './types';
 import type { VoskDecoder } from './voskDecoder';
 
-/** The general decoder keeps every graph state that it has visited: about 1 MB a second of speech. */
-const MAX_DECODED_MS = 35_000;
+/** A decoder keeps every graph state that it has visited: about 1.5 MB a second of speech for a pair. */
+const MAX_DECODED_MS = 25_000;
 
-/** A general and a domain decoder that hear the same audio. Calls reuse it one after another. */
+export interface DecoderPair {
+  general: VoskDecoder;
+  domain: VoskDecoder;
+}
+
+async function freeDecoders({ general, domain }: DecoderPair): Promise<void> {
+  await Promise.all([general.free(), domain.free()]);
+}
+
+/** A general and a domain decoder that receive the same audio. Calls reuse it one after another. */
 export class VoskRecognizer implements Recognizer {
   private replacementPreparation: Promise<void> | null = null;
-  private replacement: VoskDecoder | null = null;
+  private replacement: DecoderPair | null = null;
 
   constructor(
-    private general: VoskDecoder,
-    private readonly domain: VoskDecoder,
-    private readonly createWarmDecoder: () => Promise<VoskDecoder>,
+    private decoders: DecoderPair,
+    private readonly createWarmDecoders: () => Promise<DecoderPair>,
     private readonly onRelease: (recognizer: VoskRecognizer) => void,
   ) {}
 
   async acceptAudio(samples: Int16Array): Promise<string> {
+    const { general, domain } = this.decoders;
     const [, , partialText] = await Promise.all([
-      this.general.acceptAudio(samples),
-      this.domain.acceptAudio(samples),
-      this.general.getPartialText(),
+      general.acceptAudio(samples),
+      domain.acceptAudio(samples),
+      general.getPartialText(),
     ]);
     return partialText;
   }
 
   async finishSegment(samples: Int16Array): Promise<Recognition> {
+    const { general, domain } = this.decoders;
     const [generalWords, domainWords] = await Promise.all([
-      this.general.finishSegment(samples),
-      this.domain.finishSegment(samples),
+      general.finishSegment(samples),
+      domain.finishSegment(samples),
     ]);
     return { generalWords, domainWords };
   }
 
-  /** One call prepares a replacement for a full decoder, and a later one swaps it in, so no turn waits. */
+  /** One call prepares replacements for full decoders, and a later one swaps them in, so no turn waits. */
   async limitMemory(): Promise<void> {
     if (this.replacement) {
-      const fullDecoder = this.general;
-      this.general = this.replacement;
+      const fullDecoders = this.decoders;
+      this.decoders = this.replacement;
       this.replacement = null;
       this.replacementPreparation = null;
-      await fullDecoder.free();
-    } else if (this.general.decodedMs > MAX_DECODED_MS) {
-      this.replacementPreparation ??= this.createWarmDecoder().then((decoder) => {
-        this.replacement = decoder;
+      await freeDecoders(fullDecoders);
+    } else if (this.decoders.general.decodedMs > MAX_DECODED_MS) {
+      this.replacementPreparation ??= this.createWarmDecoders().then((decoders) => {
+        this.replacement = decoders;
       });
       await this.replacementPreparation;
     }
@@ -56,7 +66,7 @@ export class VoskRecognizer implements Recognizer {
     this.onRelease(this);
   }
 
-  async free(): Promise<void> {
-    await Promise.all([this.general.free(), this.domain.free()]);
+  free(): Promise<void> {
+    return freeDecoders(this.decoders);
   }
 }

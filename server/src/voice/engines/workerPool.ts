@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
+import { Worker, type WorkerOptions } from 'node:worker_threads';
 
 interface Job<Request, Response> {
   request: Request;
@@ -9,14 +9,20 @@ interface Job<Request, Response> {
   reject: (error: unknown) => void;
 }
 
+/** The workers allocate little JavaScript, so the default young generation of 48 MB is wasted. */
+const WORKER_OPTIONS: WorkerOptions = {
+  execArgv: [],
+  resourceLimits: { maxYoungGenerationSizeMb: 4 },
+};
+
 /** Starts `<name>.worker`, which is beside this module both in the source tree and in the build. */
 function startWorker(name: string): Worker {
   if (!import.meta.url.endsWith('.ts'))
-    return new Worker(new URL(`${name}.worker.js`, import.meta.url), { execArgv: [] });
+    return new Worker(new URL(`${name}.worker.js`, import.meta.url), WORKER_OPTIONS);
   // Worker threads do not inherit the TypeScript loader of the main thread.
   const workerUrl = new URL(`${name}.worker.ts`, import.meta.url).href;
   const source = `import('tsx/esm/api').then((tsx) => { tsx.register(); return import(${JSON.stringify(workerUrl)}); });`;
-  return new Worker(source, { eval: true, execArgv: [] });
+  return new Worker(source, { ...WORKER_OPTIONS, eval: true });
 }
 
 /** Runs one request at a time on each of up to `size` workers, earliest deadline first. */

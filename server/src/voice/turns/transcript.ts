@@ -21,6 +21,10 @@ function getMeanConfidence(words: readonly RecognizedWord[]): number {
   return words.reduce((sum, word) => sum + word.confidence, 0) / Math.max(1, words.length);
 }
 
+function isCertain(words: readonly RecognizedWord[]): boolean {
+  return getMeanConfidence(words) >= CERTAIN_CONFIDENCE;
+}
+
 export function formatWords(words: readonly RecognizedWord[]): string {
   const text = words
     .map((word) => word.text)
@@ -63,19 +67,18 @@ function alignReadings({ generalWords, domainWords }: Recognition): Recognition[
 }
 
 function chooseLikelierWords({ generalWords, domainWords }: Recognition): RecognizedWord[] {
-  const generalConfidence = getMeanConfidence(generalWords);
   const isDomainLikelier =
     generalWords.length > 0 &&
-    generalConfidence < UNSURE_CONFIDENCE &&
-    getMeanConfidence(domainWords) > generalConfidence &&
+    getMeanConfidence(domainWords) > getMeanConfidence(generalWords) &&
     domainWords.every((word) => word.text !== UNKNOWN_WORD);
   return isDomainLikelier ? domainWords : generalWords;
 }
 
-/** The domain decoder forces any speech into its vocabulary, so it never overrules a certain word. */
+/** The domain decoder forces any speech into its vocabulary, so only a certain reading challenges a certain one. */
 function chooseAlternativeWords(span: Recognition): RecognizedWord[] {
-  if (getMeanConfidence(span.generalWords) >= CERTAIN_CONFIDENCE) return span.generalWords;
-  return chooseLikelierWords(span) === span.domainWords ? span.generalWords : span.domainWords;
+  const { generalWords, domainWords } = span;
+  if (chooseLikelierWords(span) === domainWords) return generalWords;
+  return isCertain(generalWords) && !isCertain(domainWords) ? generalWords : domainWords;
 }
 
 export function createTranscript(recognition: Recognition): Transcript {

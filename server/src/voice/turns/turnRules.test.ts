@@ -48,8 +48,8 @@ describe('createTranscript', () => {
     );
   });
 
-  it('keeps certain off-topic words in both readings', () => {
-    const { words, alternativeWords } = transcribe('is swimming good', 'is swelling good');
+  it('keeps a certain word in both readings when the domain reading is unsure', () => {
+    const { words, alternativeWords } = transcribe('is swimming good', 'is swelling:0.7 good');
 
     expect([formatWords(words), formatWords(alternativeWords)]).toEqual([
       'is swimming good',
@@ -62,6 +62,14 @@ describe('createTranscript', () => {
 
     expect(interpretTranscript(transcript)).toMatchObject({
       question: { alternativeText: 'i have a chest pain' },
+    });
+  });
+
+  it('offers the domain reading to safety triage when both readings are certain', () => {
+    const transcript = transcribe('i objected twice', 'i injected twice');
+
+    expect(interpretTranscript(transcript)).toMatchObject({
+      question: { text: 'I objected twice', alternativeText: 'i injected twice' },
     });
   });
 

@@ -34,22 +34,38 @@ export interface UtteranceHandlers {
   onError: (error: unknown) => void;
 }
 
+interface Frame {
+  samples: Int16Array;
+  isPlaybackAudible: boolean;
+}
+
+interface Pause {
+  /** Null until the speech before the pause has been transcribed. */
+  endSilenceMs: number | null;
+}
+
 interface Utterance {
   transcript: Transcript;
   durationMs: number;
   speechMs: number;
   silenceMs: number;
-  /** Null while the member is speaking; set once a pause has been transcribed. */
-  endSilenceMs: number | null;
+  /** Null while the member is speaking. */
+  pause: Pause | null;
 }
 
-/** Divides one call's microphone stream into utterances. Time is counted in audio frames. */
+/**
+ * Divides one call's microphone stream into utterances. Time is counted in audio frames.
+ * Speech detection never waits for recognition, so a slow decoder cannot delay an interruption.
+ */
 export class UtteranceListener {
   readonly echoGate = new EchoGate();
-  private processing: Promise<void> = Promise.resolve();
   private unframedSamples: Int16Array = new Int16Array();
+  /** Frames that the speech detector has not received. */
+  private readonly undetectedFrames: Frame[] = [];
   /** Frames that the recogniser has not received. */
   private pendingFrames: Int16Array[] = [];
+  private isDetecting = false;
+  private isDecoding = false;
   private onsetFrameCount = 0;
   private utterance: Utterance | null = null;
   private stallTimer: NodeJS.Timeout | undefined;
@@ -63,61 +79,55 @@ export class UtteranceListener {
   ) {}
 
   acceptAudio(chunk: Int16Array): void {
-    const frames: Int16Array[] = [];
+    const isPlaybackAudible = this.handlers.isPlaybackAudible();
     let samples = concatenatePcm([this.unframedSamples, chunk]);
     for (; samples.length >= FRAME_SAMPLE_COUNT; samples = samples.subarray(FRAME_SAMPLE_COUNT))
-      frames.push(samples.slice(0, FRAME_SAMPLE_COUNT));
+      this.undetectedFrames.push({
+        samples: samples.slice(0, FRAME_SAMPLE_COUNT),
+        isPlaybackAudible,
+      });
     this.unframedSamples = samples;
-    if (frames.length === 0) return;
-    const isPlaybackAudible = this.handlers.isPlaybackAudible();
-    this.enqueue(async () => {
-      const probabilities = await this.detectSpeech(frames);
-      for (const [index, frame] of frames.entries())
-        await this.processFrame(frame, probabilities[index] ?? 0, isPlaybackAudible);
-    });
-    clearTimeout(this.stallTimer);
-    this.stallTimer = setTimeout(
-      () => this.enqueue(() => this.endUtterance()),
-      AUDIO_STALL_TIMEOUT_MS,
-    );
+    if (!this.isDetecting) this.detectFrames().catch(this.handlers.onError);
   }
 
   async close(): Promise<void> {
     this.isClosed = true;
     clearTimeout(this.stallTimer);
-    await this.processing;
     await this.recognizer?.release();
   }
 
-  private enqueue(task: () => Promise<void>): void {
-    this.processing = this.processing
-      .then(() => (this.isClosed ? undefined : task()))
-      .catch(this.handlers.onError);
+  /** Frames that arrive during a detection go into the next one together, which clears a backlog. */
+  private async detectFrames(): Promise<void> {
+    this.isDetecting = true;
+    clearTimeout(this.stallTimer);
+    while (this.undetectedFrames.length > 0) {
+      const frames = this.undetectedFrames.splice(0);
+      const probabilities = await this.detectSpeech(frames.map((frame) => frame.samples));
+      for (const [index, frame] of frames.entries()) {
+        if (this.isClosed) return;
+        this.processFrame(frame, probabilities[index] ?? 0);
+      }
+    }
+    this.isDetecting = false;
+    this.stallTimer = setTimeout(() => this.handleAudioStall(), AUDIO_STALL_TIMEOUT_MS);
   }
 
-  private async processFrame(
-    frame: Int16Array,
-    probability: number,
-    isPlaybackAudible: boolean,
-  ): Promise<void> {
-    if (this.isClosed) return;
-    this.pendingFrames.push(frame);
+  private processFrame(frame: Frame, probability: number): void {
+    this.pendingFrames.push(frame.samples);
     const { utterance } = this;
-    if (!utterance) return this.detectOnset(frame, probability, isPlaybackAudible);
+    if (!utterance) return this.detectOnset(frame, probability);
     utterance.durationMs += FRAME_MS;
-    if (utterance.durationMs > this.maxUtteranceMs) return this.handlers.onTooLong();
-    if (utterance.endSilenceMs === null) await this.continueSpeech(utterance, probability);
-    else this.continuePause(utterance, probability);
-    if (utterance.endSilenceMs !== null && utterance.silenceMs >= utterance.endSilenceMs)
-      await this.endUtterance();
+    if (utterance.durationMs > this.maxUtteranceMs) this.handlers.onTooLong();
+    else if (utterance.pause) this.continuePause(utterance, probability);
+    else this.continueSpeech(utterance, probability);
   }
 
-  private detectOnset(frame: Int16Array, probability: number, isPlaybackAudible: boolean): void {
+  private detectOnset({ samples, isPlaybackAudible }: Frame, probability: number): void {
     const preRollFrameCount = isPlaybackAudible
       ? PLAYBACK_PRE_ROLL_FRAME_COUNT
       : PRE_ROLL_FRAME_COUNT;
     this.pendingFrames = this.pendingFrames.slice(-preRollFrameCount);
-    const isAboveEcho = !isPlaybackAudible || this.echoGate.acceptLevel(getPcmLevel(frame));
+    const isAboveEcho = !isPlaybackAudible || this.echoGate.acceptLevel(getPcmLevel(samples));
     const isSpeech = isAboveEcho && probability >= SPEECH_START_PROBABILITY;
     this.onsetFrameCount = isSpeech ? this.onsetFrameCount + 1 : 0;
     if (this.onsetFrameCount < ONSET_FRAME_COUNT) return;
@@ -128,61 +138,72 @@ export class UtteranceListener {
       durationMs: onsetMs,
       speechMs: onsetMs,
       silenceMs: 0,
-      endSilenceMs: null,
+      pause: null,
     };
     this.handlers.onSpeechStart();
   }
 
-  private async continueSpeech(utterance: Utterance, probability: number): Promise<void> {
+  private continueSpeech(utterance: Utterance, probability: number): void {
     if (probability < SPEECH_END_PROBABILITY) {
       utterance.silenceMs += FRAME_MS;
-      if (utterance.silenceMs >= PAUSE_SILENCE_MS) await this.transcribePause(utterance);
+      if (utterance.silenceMs >= PAUSE_SILENCE_MS)
+        this.transcribePause(utterance).catch(this.handlers.onError);
       return;
     }
     utterance.silenceMs = 0;
     utterance.speechMs += FRAME_MS;
-    if (this.pendingFrames.length >= RECOGNITION_BATCH_FRAME_COUNT) this.streamFrames(utterance);
+    if (!this.isDecoding && this.pendingFrames.length >= RECOGNITION_BATCH_FRAME_COUNT)
+      this.decodeFrames(utterance).catch(this.handlers.onError);
   }
 
   private continuePause(utterance: Utterance, probability: number): void {
     this.pendingFrames = this.pendingFrames.slice(-PRE_ROLL_FRAME_COUNT);
     if (probability < SPEECH_START_PROBABILITY) {
       utterance.silenceMs += FRAME_MS;
-      return;
+      return this.endUtteranceIfSilent(utterance);
     }
     utterance.silenceMs = 0;
-    utterance.endSilenceMs = null;
+    utterance.pause = null;
     this.handlers.onResume();
   }
 
-  /** Does not wait for the decoder, so that speech detection keeps pace with the audio. */
-  private streamFrames(utterance: Utterance): void {
+  private handleAudioStall(): void {
+    const { utterance } = this;
+    if (!utterance) return;
+    utterance.silenceMs = Infinity;
+    if (utterance.pause) this.endUtteranceIfSilent(utterance);
+    else this.transcribePause(utterance).catch(this.handlers.onError);
+  }
+
+  private async decodeFrames(utterance: Utterance): Promise<void> {
+    this.isDecoding = true;
     const samples = concatenatePcm(this.pendingFrames.splice(0));
+    const partialText = (await this.recognizer?.acceptAudio(samples)) ?? '';
+    this.isDecoding = false;
+    if (this.isClosed || this.utterance !== utterance) return;
     const earlierText = formatWords(utterance.transcript.words);
-    (this.recognizer?.acceptAudio(samples) ?? Promise.resolve(''))
-      .then((partialText) => {
-        if (this.isClosed || this.utterance !== utterance) return;
-        this.handlers.onProgress(`${earlierText} ${partialText}`.trim(), utterance.speechMs);
-      })
-      .catch(this.handlers.onError);
+    this.handlers.onProgress(`${earlierText} ${partialText}`.trim(), utterance.speechMs);
   }
 
   private async transcribePause(utterance: Utterance): Promise<void> {
+    const pause: Pause = { endSilenceMs: null };
+    utterance.pause = pause;
     const samples = concatenatePcm(this.pendingFrames.splice(0));
     const recognition = await this.recognizer?.finishSegment(samples);
     if (this.isClosed) return;
     if (recognition)
       utterance.transcript = joinTranscripts(utterance.transcript, createTranscript(recognition));
-    utterance.endSilenceMs = this.handlers.onPause(utterance.transcript, utterance.speechMs);
+    // The member resumed while the segment was being decoded.
+    if (utterance.pause !== pause) return;
+    pause.endSilenceMs = this.handlers.onPause(utterance.transcript, utterance.speechMs);
+    this.endUtteranceIfSilent(utterance);
   }
 
-  private async endUtterance(): Promise<void> {
-    const { utterance } = this;
-    if (!utterance) return;
-    if (utterance.endSilenceMs === null) await this.transcribePause(utterance);
+  private endUtteranceIfSilent({ pause, silenceMs, transcript }: Utterance): void {
+    const endSilenceMs = pause?.endSilenceMs ?? null;
+    if (endSilenceMs === null || silenceMs < endSilenceMs) return;
     this.utterance = null;
-    if (this.isClosed) return;
-    this.handlers.onEnd(utterance.transcript);
+    this.handlers.onEnd(transcript);
     this.recognizer?.limitMemory().catch(this.handlers.onError);
   }
 }
