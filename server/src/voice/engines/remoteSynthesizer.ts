@@ -42,7 +42,7 @@ export function matchTokens(
 }
 
 /** Tokens that were not recognised share the time between their neighbours by letter count. */
-export function assignWordTimes(
+function assignWordTimes(
   tokens: readonly SpokenToken[],
   recognizedWords: readonly RecognizedWord[],
   durationMs: number,

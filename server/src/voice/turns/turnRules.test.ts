@@ -20,7 +20,7 @@ function createWords(text: string): RecognizedWord[] {
   });
 }
 
-function transcribe(generalText: string, domainText: string) {
+function transcribeReadings(generalText: string, domainText: string) {
   return createTranscript({
     generalWords: createWords(generalText),
     domainWords: createWords(domainText),
@@ -43,13 +43,16 @@ describe('getEndOfTurnSilenceMs', () => {
 
 describe('createTranscript', () => {
   it('replaces an unsure word with the domain reading', () => {
-    expect(formatWords(transcribe('raise my those:0.5', 'raise my dose').words)).toBe(
+    expect(formatWords(transcribeReadings('raise my those:0.5', 'raise my dose').words)).toBe(
       'raise my dose',
     );
   });
 
   it('keeps a certain word in both readings when the domain reading is unsure', () => {
-    const { words, alternativeWords } = transcribe('is swimming good', 'is swelling:0.7 good');
+    const { words, alternativeWords } = transcribeReadings(
+      'is swimming good',
+      'is swelling:0.7 good',
+    );
 
     expect([formatWords(words), formatWords(alternativeWords)]).toEqual([
       'is swimming good',
@@ -58,7 +61,7 @@ describe('createTranscript', () => {
   });
 
   it('offers the rejected reading to safety triage', () => {
-    const transcript = transcribe('i have a jest:0.9 pain', 'i have a chest:0.7 pain');
+    const transcript = transcribeReadings('i have a jest:0.9 pain', 'i have a chest:0.7 pain');
 
     expect(interpretTranscript(transcript)).toMatchObject({
       question: { alternativeText: 'i have a chest pain' },
@@ -66,7 +69,7 @@ describe('createTranscript', () => {
   });
 
   it('offers the domain reading to safety triage when both readings are certain', () => {
-    const transcript = transcribe('i objected twice', 'i injected twice');
+    const transcript = transcribeReadings('i objected twice', 'i injected twice');
 
     expect(interpretTranscript(transcript)).toMatchObject({
       question: { text: 'I objected twice', alternativeText: 'i injected twice' },
@@ -74,7 +77,7 @@ describe('createTranscript', () => {
   });
 
   it('asks again when only an unclear reading matches safety triage', () => {
-    const transcript = transcribe('a jest:0.9 plan:0.9', 'a chest:0.5 pain:0.5');
+    const transcript = transcribeReadings('a jest:0.9 plan:0.9', 'a chest:0.5 pain:0.5');
 
     expect(interpretTranscript(transcript)).toEqual({ type: 'garbled' });
   });

@@ -12,6 +12,7 @@ import {
 } from './callState';
 import type { ServerEvent, ServerEventOf } from './events';
 import { TurnPlayer } from './turnPlayer';
+import { createEmitter } from '../../../createEmitter';
 import type { CallServices } from '../../../services/call/types';
 
 const SYNC_TIMEOUT_MS = 3000;
@@ -30,7 +31,7 @@ export interface CallSessionOptions {
 /** The state machine of one call. It has no dependency on React or on a platform. */
 export class CallSession {
   private state = INITIAL_CALL_STATE;
-  private readonly listeners = new Set<() => void>();
+  private readonly emitter = createEmitter();
   private connection: CallConnection | null = null;
   private player: TurnPlayer | null = null;
   /** Words whose audio has not arrived yet. */
@@ -46,10 +47,7 @@ export class CallSession {
 
   readonly getState = (): CallState => this.state;
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribe = this.emitter.subscribe;
 
   /** Never rejects: a failure ends the call or sets `microphoneStatus`. */
   async start(): Promise<void> {
@@ -257,6 +255,6 @@ export class CallSession {
 
   private update(changes: Partial<CallState>): void {
     this.state = { ...this.state, ...changes };
-    for (const listener of this.listeners) listener();
+    this.emitter.emit();
   }
 }
