@@ -25,7 +25,7 @@ export interface SyncEngine {
 }
 
 /** Doubles with each failure. `jitter`, from 0 to 1, keeps devices from retrying together. */
-export function getRetryDelayMs(failureCount: number, jitter: number): number {
+function getRetryDelayMs(failureCount: number, jitter: number): number {
   return (
     Math.min(MAX_RETRY_DELAY_MS, FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1)) *
     (0.5 + jitter / 2)

@@ -15,7 +15,7 @@ export interface OutboxCounts {
 
 const EMPTY_OUTBOX: OutboxCounts = { unsentCount: 0, rejectedCount: 0 };
 
-export async function readOutboxCounts(db: Database): Promise<OutboxCounts> {
+async function readOutboxCounts(db: Database): Promise<OutboxCounts> {
   const [counts] = await db
     .select({ unsentCount: count(), rejectedCount: count(outbox.rejectionReason) })
     .from(outbox);

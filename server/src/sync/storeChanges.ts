@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import {
   createRevision,
   getRecordKey,
+  RECORD_TYPES,
   selectNewerChanges,
   type RecordChange,
   type RecordWrite,
@@ -33,27 +34,30 @@ export async function lockUser(transaction: Database, userId: string): Promise<v
   if (!user) throw createAccountDeletedError();
 }
 
-const getSyncStateStatement = definePreparedStatement((database) =>
-  database
+// A lateral subquery with a limit is always one primary key lookup for each id. For `id = any(...)`
+// the planner can choose the sequence index, and then reads the user's whole history.
+const getSyncStateStatement = definePreparedStatement((database) => {
+  const stored = database
+    .select({
+      type: recordRevisions.type,
+      id: recordRevisions.id,
+      revision: recordRevisions.revision,
+    })
+    .from(recordRevisions)
+    .where(and(eq(recordRevisions.userId, users.id), eq(recordRevisions.id, sql`requested.id`)))
+    .limit(RECORD_TYPES.length)
+    .as('stored');
+  return database
     .select({
       lastSequence: users.syncSequence,
-      record: {
-        type: recordRevisions.type,
-        id: recordRevisions.id,
-        revision: recordRevisions.revision,
-      },
+      record: { type: stored.type, id: stored.id, revision: stored.revision },
     })
     .from(users)
-    .leftJoin(
-      recordRevisions,
-      and(
-        eq(recordRevisions.userId, users.id),
-        sql`${recordRevisions.id} = any(${sql.placeholder('ids')})`,
-      ),
-    )
+    .leftJoin(sql`unnest(${sql.placeholder('ids')}::text[]) as requested(id)`, sql`true`)
+    .leftJoinLateral(stored, sql`true`)
     .where(eq(users.id, sql.placeholder('userId')))
-    .prepare('read_sync_state'),
-);
+    .prepare('read_sync_state');
+});
 
 async function readSyncState(
   database: Database,

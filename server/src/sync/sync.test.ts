@@ -11,9 +11,9 @@ import {
 } from '@evenweek/domain/test';
 import { describe, expect, test } from 'vitest';
 
+import { writeRecords } from './storeChanges';
 import { createTestServer } from '../../test/testServer';
 import { symptomLogs } from '../db/tables/progress';
-import { writeRecords } from './storeChanges';
 
 function createChange(write, clockMs = 1000) {
   return { ...write, revision: createRevision(undefined, clockMs, randomUUID()) };
