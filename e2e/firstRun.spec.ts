@@ -20,6 +20,18 @@ test('acceptance 1: a new member sees the countdown to Monday and empty rings', 
   }
 });
 
+test('onboarding that is interrupted by a restart ends on Today', async ({ page, openWelcome }) => {
+  await openWelcome();
+  await signInWithEmail(page, createTestEmail(false));
+  await expect(page.getByText('Which medicine do you take?')).toBeVisible();
+
+  await page.reload();
+  await completeOnboarding(page);
+  await page.getByRole('button', { name: 'Not now' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
+});
+
 test('acceptance 7: water and a symptom logged offline sync once', async ({
   page,
   context,

@@ -48,11 +48,9 @@ export function addSwitches(app: FastifyInstance): void {
     if (request.url.startsWith(SWITCHES_PATH) || !request.url.startsWith(pathPrefix)) return;
     await sleep(delayMs);
     if (errorStatus > 0)
-      await reply
-        .code(errorStatus)
-        .send({
-          code: ERROR_CODES[errorStatus] ?? 'internal_error',
-          message: 'The error switch is on',
-        });
+      await reply.code(errorStatus).send({
+        code: ERROR_CODES[errorStatus] ?? 'internal_error',
+        message: 'The error switch is on',
+      });
   });
 }

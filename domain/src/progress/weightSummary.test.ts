@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { summarizeWeight } from './weightSummary';
 import { buildProfile } from '../../test/recordBuilders';
 
-function summarize(
+function summarizeWeights(
   firstKg: number,
   latestKg: number,
   profile = buildProfile({ goalWeightKg: 80 }),
@@ -17,7 +17,7 @@ function summarize(
 
 describe('summarizeWeight', () => {
   it('measures the change from the first weigh-in', () => {
-    expect(summarize(100, 95)).toMatchObject({ changeKg: -5, changePercent: -5 });
+    expect(summarizeWeights(100, 95)).toMatchObject({ changeKg: -5, changePercent: -5 });
   });
 
   it.each([
@@ -25,10 +25,12 @@ describe('summarizeWeight', () => {
     [78, 0, 1],
     [103, 23, 0],
   ])('at %d kg has %d kg to go and a fraction of %d', (latestKg, remainingKg, fraction) => {
-    expect(summarize(100, latestKg)?.goal).toMatchObject({ remainingKg, fraction });
+    expect(summarizeWeights(100, latestKg)?.goal).toMatchObject({ remainingKg, fraction });
   });
 
   it('has no goal during pregnancy or breastfeeding', () => {
-    expect(summarize(100, 95, buildProfile({ isPregnantOrBreastfeeding: true }))?.goal).toBeNull();
+    expect(
+      summarizeWeights(100, 95, buildProfile({ isPregnantOrBreastfeeding: true }))?.goal,
+    ).toBeNull();
   });
 });

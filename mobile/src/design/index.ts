@@ -33,3 +33,4 @@ export * from './toast';
 export * from './tokens';
 export * from './useBackButton';
 export * from './useDiscardGuard';
+export * from './useIsNarrow';

@@ -1,9 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
-export const errorSchema = z
-  .object({ code: z.string(), message: z.string() })
-  .meta({ id: 'Error' });
+const errorSchema = z.object({ code: z.string(), message: z.string() }).meta({ id: 'Error' });
 
 /** Spread into the `response` of every route schema. */
 export const ERROR_RESPONSES = { '4xx': errorSchema, '5xx': errorSchema };

@@ -38,7 +38,7 @@ export function exportPem(privateKey: KeyObject): string {
   return String(privateKey.export({ type: 'pkcs8', format: 'pem' }));
 }
 
-export const PROVIDER_KEYS = generateKeyPairSync('rsa', { modulusLength: 2048 });
+const PROVIDER_KEYS = generateKeyPairSync('rsa', { modulusLength: 2048 });
 
 export const PROVIDER_KEY_SET = {
   keys: [

@@ -5,11 +5,15 @@ import { StyleSheet, Switch } from 'react-native';
 import { useTheme } from '../theme';
 import { showUnexpectedError } from '../toast';
 import { SPACING, type Tone } from '../tokens';
+import { useIsNarrow } from '../useIsNarrow';
 import { Card } from './Card';
 import { Icon, IconTile, type IconComponent } from './Icon';
 import { Column, Divider, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Below this width, at large text sizes, the icon would force words to break. */
+const MIN_WIDTH_WITH_ICON = 200;
 
 export interface ListRowProps {
   title: string;
@@ -32,9 +36,10 @@ export function ListRow({
   onPress,
   trailing,
 }: ListRowProps): ReactNode {
+  const isNarrow = useIsNarrow(MIN_WIDTH_WITH_ICON);
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && !isNarrow && <IconTile icon={icon} tone={tone} />}
       <Column isFlexible>
         <Text variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'text'}>
           {title}

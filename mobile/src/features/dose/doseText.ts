@@ -17,7 +17,7 @@ import { formatClockTime, formatLocalTime, type Option } from '@/design';
 
 const HALF_YEAR_DAYS = 183;
 
-export function capitalize(text: string): string {
+export function capitalizeFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
@@ -65,7 +65,9 @@ export function formatLastDose(
   if (id !== medication.id)
     return daysSinceShot === 0 ? `${name} taken today` : `Day ${daysSinceShot} since ${name}`;
   if (medication.frequency !== 'daily' || daysSinceShot > 1)
-    return daysSinceShot === 0 ? `${capitalize(noun)} day` : `Day ${daysSinceShot} since ${noun}`;
+    return daysSinceShot === 0
+      ? `${capitalizeFirstLetter(noun)} day`
+      : `Day ${daysSinceShot} since ${noun}`;
   if (daysSinceShot === 1) return 'Taken yesterday';
   // Yesterday's dose, logged after midnight, leaves today's due.
   return nextDose?.state === 'dueToday'

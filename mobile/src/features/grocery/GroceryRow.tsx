@@ -15,8 +15,8 @@ import {
   SPACING,
   Text,
   Touchable,
+  useIsNarrow,
 } from '@/design';
-import { useIsNarrow } from '@/features/plan/useIsNarrow';
 import { useKitchenUnits } from '@/features/plan/useKitchenUnits';
 
 import { describeLine, formatLineAmount, isStillNeeded } from './groceryText';

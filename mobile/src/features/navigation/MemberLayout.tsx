@@ -1,6 +1,6 @@
 import type { Profile } from '@evenweek/domain';
-import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, Stack } from 'expo-router';
+import { useEffect, useRef, type ReactNode } from 'react';
 
 import { useLocalValue, writeLocalValue } from '@/db/localValues';
 import { useStore } from '@/db/store';
@@ -36,6 +36,13 @@ function MemberContent({
   isPaywallPending: boolean;
 }): ReactNode {
   const store = useStore();
+  const wasPaywallPendingRef = useRef(isPaywallPending);
+  // Onboarding always ends on Today, whichever address opened the app.
+  useEffect(() => {
+    if (wasPaywallPendingRef.current && !isPaywallPending) router.dismissTo('/');
+    wasPaywallPendingRef.current = isPaywallPending;
+  }, [isPaywallPending]);
+
   if (!profile) return <SetupScreen />;
   if (isPaywallPending)
     return <Paywall onClose={() => writeLocalValue(store, IS_PAYWALL_PENDING, false)} />;

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Button, IconButton, type IconComponent } from '@/design';
-
-import { useIsNarrow } from './useIsNarrow';
+import { Button, IconButton, type IconComponent, useIsNarrow } from '@/design';
 
 const MIN_LABELLED_WIDTH = 320;
 

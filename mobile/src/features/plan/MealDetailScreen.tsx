@@ -25,7 +25,7 @@ import { useToday } from '@/services/clock';
 
 import { HeaderAction } from './HeaderAction';
 import { MealArt } from './MealArt';
-import { formatCuisine, formatProtein, SLOT_LABELS, TAG_CONTENT } from './planText';
+import { formatCuisine, formatRoundedProtein, SLOT_LABELS, TAG_CONTENT } from './planText';
 import { usePlan, type Plan } from './queries';
 import { AllergenCard, IngredientList, NutrientCard, StepList } from './RecipeDetails';
 import { SwapSheet } from './SwapSheet';
@@ -47,7 +47,7 @@ function LogControls({ plan, entry }: { plan: Plan; entry: PlanEntry }): ReactNo
     return (
       <>
         <Text variant="captionStrong" color="primary" isCentered>
-          Eaten · {formatProtein(entry)} logged
+          Eaten · {formatRoundedProtein(entry)} logged
         </Text>
         <Button label="Mark as not eaten" variant="soft" onPress={() => removeLog(mealLogId)} />
       </>

@@ -2,11 +2,10 @@ import type { PlanEntry } from '@evenweek/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column, SPACING, Text, Touchable } from '@/design';
+import { Column, SPACING, Text, Touchable, useIsNarrow } from '@/design';
 
 import { MealArt } from './MealArt';
-import { formatFibreAndEnergy, formatProtein } from './planText';
-import { useIsNarrow } from './useIsNarrow';
+import { formatRoundedFibreAndEnergy, formatRoundedProtein } from './planText';
 
 /** Below this, the picture would leave too little room for a long word of the title. */
 const MIN_PICTURED_WIDTH = 240;
@@ -26,7 +25,7 @@ export function MealSummary({ entry, caption, onPress, children }: MealSummaryPr
   const isNarrow = useIsNarrow(MIN_PICTURED_WIDTH);
   return (
     <Touchable
-      accessibilityLabel={`${caption}, ${title}, ${formatProtein(entry)}, ${formatFibreAndEnergy(entry)}`}
+      accessibilityLabel={`${caption}, ${title}, ${formatRoundedProtein(entry)}, ${formatRoundedFibreAndEnergy(entry)}`}
       onPress={onPress}
       pressedScale={0.98}
       style={styles.row}
@@ -40,8 +39,8 @@ export function MealSummary({ entry, caption, onPress, children }: MealSummaryPr
           {title}
         </Text>
         <Text variant="caption" color="textMuted">
-          <Text variant="captionStrong">{formatProtein(entry)}</Text> ·{' '}
-          {formatFibreAndEnergy(entry)}
+          <Text variant="captionStrong">{formatRoundedProtein(entry)}</Text> ·{' '}
+          {formatRoundedFibreAndEnergy(entry)}
         </Text>
       </Column>
       {children}

@@ -72,12 +72,12 @@ export function describeLutealDay({ tag }: DayPlan): string {
     : 'Luteal phase: a little more energy and fibre';
 }
 
-export function formatProtein({ proteinG }: NutrientTotals): string {
+export function formatRoundedProtein({ proteinG }: NutrientTotals): string {
   return `${formatNumber(proteinG)} g protein`;
 }
 
 /** Uses no-break spaces, so that a line wraps only between figures. */
-export function formatFibreAndEnergy({ fibreG, kcal }: NutrientTotals): string {
+export function formatRoundedFibreAndEnergy({ fibreG, kcal }: NutrientTotals): string {
   return `${formatNumber(fibreG)}\u00a0g\u00a0fibre · ${formatNumber(kcal)}\u00a0kcal`;
 }
 

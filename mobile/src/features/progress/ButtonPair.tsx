@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Column, Row } from '@/design';
-import { useIsNarrow } from '@/features/plan/useIsNarrow';
+import { Column, Row, useIsNarrow } from '@/design';
 
 const MIN_ROW_WIDTH = 260;
 

@@ -2,7 +2,7 @@ import { MEASUREMENT_LABELS, type MeasurementType } from '@evenweek/domain';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { Button, ConfirmSheet, SegmentedControl, Sheet, Skeleton } from '@/design';
+import { Button, DiscardSheet, SegmentedControl, Sheet, Skeleton } from '@/design';
 
 import { ButtonPair } from './ButtonPair';
 import { MeasurementFields } from './measurement/MeasurementFields';
@@ -35,7 +35,7 @@ function SheetForm({
   const form = useMeasurementForm({ ...options, isEditing: false });
 
   async function saveEntry(): Promise<void> {
-    if (await form.save()) onSaved();
+    if (await form.saveMeasurement()) onSaved();
   }
 
   return (
@@ -115,14 +115,10 @@ export function MeasurementSheet({
           onOpenHistory={() => requestExit('openHistory')}
         />
       </Sheet>
-      <ConfirmSheet
+      <DiscardSheet
         isOpen={blockedAction !== null}
         onClose={() => setBlockedAction(null)}
         title="Discard this entry?"
-        message="What you entered hasn’t been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        isDestructive
         onConfirm={() => exitSheet(blockedAction)}
       />
     </>

@@ -3,8 +3,7 @@ import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactNode } from 'react';
 
-import { Button, IconButton, Screen, Skeleton } from '@/design';
-import { useIsNarrow } from '@/features/plan/useIsNarrow';
+import { Button, IconButton, Screen, Skeleton, useIsNarrow } from '@/design';
 import { PremiumGate } from '@/features/premium/PremiumOffer';
 import { PatternSummary } from '@/features/symptoms/PatternCards';
 

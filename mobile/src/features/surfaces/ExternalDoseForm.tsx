@@ -20,7 +20,7 @@ import {
   Screen,
   Text,
 } from '@/design';
-import { capitalize } from '@/features/dose/doseText';
+import { capitalizeFirstLetter } from '@/features/dose/doseText';
 import { useDoseSubmission } from '@/features/dose/log/useDoseSubmission';
 import type { DoseState } from '@/features/dose/queries';
 import { DoseAmountField } from '@/features/medication/DoseAmountField';
@@ -94,7 +94,9 @@ export function ExternalDoseForm({
         <Row gap="md">
           <IconTile icon={Clock} size={48} />
           <Column isFlexible>
-            <Text variant="cardTitle">{capitalize(describeTapMoment(dose, today, timeZone))}</Text>
+            <Text variant="cardTitle">
+              {capitalizeFirstLetter(describeTapMoment(dose, today, timeZone))}
+            </Text>
             <Text variant="caption" color="textMuted">
               {describeTapSource(dose)} · {medication.name}
             </Text>

@@ -8,7 +8,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Button, Card, Column, createThemedStyles, IconTile, RADIUS, Row, Text } from '@/design';
 import { useToday } from '@/services/clock';
 
-import { capitalize, formatMedicineLine } from '../doseText';
+import { capitalizeFirstLetter, formatMedicineLine } from '../doseText';
 import type { DoseState } from '../queries';
 import { BodyDiagram } from './BodyDiagram';
 import { listRecentSites } from './recentSites';
@@ -73,7 +73,7 @@ export function NextDoseCard({ history, summary }: DoseState): ReactNode {
                 <Column isFlexible>
                   <Text variant="captionStrong">{SITE_LABELS[site]}</Text>
                   <Text variant="label" color="textMuted">
-                    {capitalize(formatRelativeDate(localDate, today))}
+                    {capitalizeFirstLetter(formatRelativeDate(localDate, today))}
                   </Text>
                 </Column>
               </Row>

@@ -17,9 +17,9 @@ import {
   Screen,
   SegmentedControl,
   Skeleton,
+  useIsNarrow,
 } from '@/design';
 import { PagedList } from '@/design/components/PagedList';
-import { useIsNarrow } from '@/features/plan/useIsNarrow';
 import { useProfile } from '@/features/profile/queries';
 import { useToday } from '@/services/clock';
 

@@ -30,7 +30,7 @@ function FormScreen(options: MeasurementFormOptions): ReactNode {
   const label = MEASUREMENT_LABELS[type];
 
   async function saveEntry(): Promise<void> {
-    if (await form.save()) closeScreen();
+    if (await form.saveMeasurement()) closeScreen();
   }
 
   async function deleteEntry(id: string): Promise<void> {

@@ -47,7 +47,7 @@ export interface MeasurementForm {
   setText: (text: QuantityText) => void;
   setDate: (date: LocalDate) => void;
   /** Returns whether the input was valid and stored. */
-  save: () => Promise<boolean>;
+  saveMeasurement: () => Promise<boolean>;
 }
 
 const EMPTY_TEXT: QuantityText = { major: '', minor: '' };
@@ -79,7 +79,7 @@ export function useMeasurementForm({
     onDraftChange?.(draft);
   }
 
-  async function save(): Promise<boolean> {
+  async function saveMeasurement(): Promise<boolean> {
     const moment = getCurrentMoment(locale);
     const isInFuture = chosenDate !== null && chosenDate > moment.today;
     setErrors({
@@ -120,6 +120,6 @@ export function useMeasurementForm({
       setErrors({ date: errors.date });
     },
     setDate: (date) => changeDraft({ typedText, chosenDate: date }),
-    save,
+    saveMeasurement,
   };
 }
