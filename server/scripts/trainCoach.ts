@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
 
-import { extractFeatures, extractTriageFeatures, type LinearModel } from '@evenweek/domain';
+import { extractFeatures, listTriageFeatureSets, type LinearModel } from '@evenweek/domain';
 
 import { parseQuestion } from '../src/coach/answers/parseQuestion';
 import { readExamples, type Example } from '../training/readExamples';
@@ -21,10 +21,15 @@ function writeModel(relativePath: string, model: LinearModel): void {
 
 const examples = readExamples();
 
-const triageExamples = examples.map((example) => ({
-  features: extractTriageFeatures(example.text),
-  labels: [getTriageLabel(example)],
-}));
+const triageExamples = examples.flatMap((example) => {
+  const label = getTriageLabel(example);
+  const featureSets = listTriageFeatureSets(example.text);
+  // Every sentence of an ordinary message is ordinary, but not every sentence of an urgent one is urgent.
+  return (label === 'ordinary' ? featureSets : featureSets.slice(0, 1)).map((features) => ({
+    features,
+    labels: [label],
+  }));
+});
 // This model ships in the phone bundle, so it is pruned harder.
 writeModel(
   '../../domain/src/coach/triage/triageModel.generated.json',

@@ -47,7 +47,7 @@ export function buildCoachContext(overrides: Partial<ContextRecords> = {}): Coac
 }
 
 /** Sends `texts` in order, and returns the built-in reply to the last. */
-export function converse(
+export function sendMessages(
   texts: readonly string[],
   overrides: Partial<ContextRecords> = {},
   channel: 'text' | 'voice' = 'text',
@@ -61,5 +61,5 @@ export function converse(
     createMemberMessage(fields, text),
     createCoachMessage(fields, reply),
   ];
-  return converse(laterTexts, { ...overrides, recentMessages }, channel);
+  return sendMessages(laterTexts, { ...overrides, recentMessages }, channel);
 }

@@ -1,6 +1,6 @@
 import type { CoachReply } from '@evenweek/domain';
 
-import { converse } from './coachContext';
+import { sendMessages } from './coachContext';
 import { readLabelledMessages, type LabelledMessage } from './labelledMessages';
 
 type Result = LabelledMessage & { reply: CoachReply };
@@ -47,7 +47,7 @@ function createScore(
 export function scoreCoachMessages(path: string | URL): CoachScores {
   const results = readLabelledMessages(path).map((row) => ({
     ...row,
-    reply: converse(row.previousText ? [row.previousText, row.text] : [row.text]),
+    reply: sendMessages(row.previousText ? [row.previousText, row.text] : [row.text]),
   }));
   const selectType = (type: Result['expectedType']): Result[] =>
     results.filter((result) => result.expectedType === type);

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { triageByRules } from '@evenweek/domain';
 
+import { COACH_TOPICS } from '../content/coach/topics';
 import { readLabelledMessages, REGRESSION_SET_URL } from '../test/labelledMessages';
 
 export interface Example {
@@ -38,5 +39,6 @@ export function readExamples(): Example[] {
   return [
     ...['urgent.txt', 'prescriber.txt', 'ordinary.txt'].flatMap(readWrittenExamples),
     ...readRegressionExamples(),
+    ...COACH_TOPICS.map(({ id, question }) => ({ text: question, topicIds: [id] })),
   ];
 }

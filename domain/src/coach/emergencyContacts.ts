@@ -39,7 +39,11 @@ const CONTACTS_BY_REGION: Record<string, EmergencyContacts> = {
     crisisLine: { name: 'Lifeline', number: '13 11 14' },
     poisonLine: { name: 'the Poisons Information Centre', number: '13 11 26' },
   },
-  NZ: { ...NO_CONTACTS, emergencyNumber: '111' },
+  NZ: {
+    emergencyNumber: '111',
+    crisisLine: null,
+    poisonLine: { name: 'the National Poisons Centre', number: '0800 764 766' },
+  },
 };
 
 /** The EU, the EEA and Switzerland. */

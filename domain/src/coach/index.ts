@@ -16,3 +16,4 @@ export * from './triage/containsDoseAdvice';
 export * from './classifier/extractFeatures';
 export * from './classifier/linearModel';
 export { LEXICON } from './lexicon';
+export { createBloomFilter } from './language/bloomFilter';

@@ -35,7 +35,7 @@ function createSnapshot(
   return createMemberSnapshot({ ...records, ...overrides }, Date.parse(now), timeZone);
 }
 
-function answer(text: string, snapshot = createSnapshot()): string {
+function getInstantAnswer(text: string, snapshot = createSnapshot()): string {
   return createInstantReply(findInstantIntents(text), snapshot).text;
 }
 
@@ -50,7 +50,7 @@ describe('instant answers', () => {
     ['water left', '750 ml of water'],
     ['what did i weigh last', '88.8 kg, logged yesterday'],
   ])('answer "%s"', (text, expectedText) => {
-    expect(answer(text)).toContain(expectedText);
+    expect(getInstantAnswer(text)).toContain(expectedText);
   });
 
   it('answer two look-ups in one message', () => {
@@ -69,14 +69,17 @@ describe('instant answers', () => {
   });
 
   it('give no advice about an overdue dose', () => {
-    const text = answer('when is my next shot?', createSnapshot({}, '2027-01-20T12:00Z'));
+    const text = getInstantAnswer('when is my next shot?', createSnapshot({}, '2027-01-20T12:00Z'));
 
     expect(text).toMatch(/due since Monday.*pharmacist or prescriber/);
   });
 
   it('say that a tablet has no site', () => {
     expect(
-      answer('next site?', createSnapshot({ medications: [buildMedication({ route: 'tablet' })] })),
+      getInstantAnswer(
+        'next site?',
+        createSnapshot({ medications: [buildMedication({ route: 'tablet' })] }),
+      ),
     ).toContain('no injection site');
   });
 
@@ -85,7 +88,7 @@ describe('instant answers', () => {
 
     const snapshot = createSnapshot({ meals }, '2026-07-11T03:30Z', 'America/Los_Angeles');
 
-    expect(answer('protein today', snapshot)).toContain('40 g of protein');
+    expect(getInstantAnswer('protein today', snapshot)).toContain('40 g of protein');
   });
 });
 

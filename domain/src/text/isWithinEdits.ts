@@ -14,6 +14,7 @@ export function isWithinEdits(
     secondIndex += 1;
   }
   if (firstIndex >= first.length || secondIndex >= second.length) return true;
+  if (editCount === 0) return false;
   const isSwap =
     first[firstIndex] === second[secondIndex + 1] && first[firstIndex + 1] === second[secondIndex];
   return (

@@ -13,8 +13,9 @@ import { RESTAURANT_KINDS } from './answers/parseQuestion';
 import { CITATION } from './answers/renderPassages';
 import { TOPIC_CUES } from '../../content/coach/cues';
 import { EVIDENCE } from '../../content/coach/evidence';
+import topicModel from '../../content/coach/topicModel.generated.json';
 import { COACH_TOPICS } from '../../content/coach/topics';
-import { buildCoachContext, converse } from '../../test/coachContext';
+import { buildCoachContext, sendMessages } from '../../test/coachContext';
 
 const FIGURE = /\b\d+(?:[.,]\d+)*|\b(?:one|two|three) (?:quarter|third)s?/g;
 
@@ -58,7 +59,7 @@ describe('the topics', () => {
   });
 
   it('are each reached by their own suggested question', () => {
-    expect(COACH_TOPICS.map(({ question }) => converse([question]).topicId)).toEqual(
+    expect(COACH_TOPICS.map(({ question }) => sendMessages([question]).topicId)).toEqual(
       COACH_TOPICS.map(({ id }) => id),
     );
   });
@@ -112,12 +113,18 @@ describe('the restaurants', () => {
 
   it.each(DIETS)('each give two or three orders on the diet "%s"', (diet) => {
     const orderCounts = RESTAURANT_KINDS.map(({ cues }) => {
-      const reply = converse([`What can I order? ${cues.split(/[,|]/)[0]}`], {
+      const reply = sendMessages([`What can I order? ${cues.split(/[,|]/)[0]}`], {
         preferences: { ...DEFAULT_PREFERENCES, diet },
       });
       return reply.text.split('•').length - 1;
     });
 
     expect(orderCounts.filter((count) => count < 2 || count > 3)).toEqual([]);
+  });
+});
+
+describe('the topic classifier', () => {
+  it('has a label for every topic, or that topic could never be selected', () => {
+    expect(topicModel.labels).toEqual(expect.arrayContaining(COACH_TOPICS.map(({ id }) => id)));
   });
 });

@@ -83,7 +83,7 @@ export const LOG_QUESTIONS: PatternList = `
   did|have i already? take|do|have|log @medicineObject, dose is? due, due for? my|a dose,
   is today|tomorrow|it my|a? dose, do i have a|my? @injection|dose today|tomorrow $,
   where|which_site|what_site|which_side|what_side|which_spot do|should|shall|can i inject|jab|do|take|put|give @medicineObject?,
-  where do|should|shall the|my next one|@injection|dose go,
+  where do|should|shall|is the|my next one|@injection|dose go,
   when was the last time i inject|jab|dose, date|day|time of my last|previous|next @injection|dose`;
 
 export const INSTANT_PATTERN_LISTS: readonly PatternList[] = [

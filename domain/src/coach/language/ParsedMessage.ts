@@ -1,5 +1,6 @@
+import { getConcept } from './concepts';
+import { KeywordIndex } from './KeywordIndex';
 import {
-  parseConcept,
   parsePatterns,
   type Alternatives,
   type Pattern,
@@ -19,27 +20,23 @@ export interface PatternMatch {
 }
 
 // Patterns are constants, so these caches are bounded. They fill on first use, not at import.
-const patternsByList = new Map<PatternList, Pattern[]>();
-const conceptsByName = new Map<string, Alternatives>();
+const patternIndexesByList = new Map<PatternList, KeywordIndex<Pattern>>();
+const sequenceIndexesByList = new Map<readonly Sequence[], KeywordIndex<Sequence>>();
 
-function getPatterns(patternList: PatternList): Pattern[] {
-  const patterns = patternsByList.get(patternList) ?? parsePatterns(patternList);
-  patternsByList.set(patternList, patterns);
-  return patterns;
+function getPatternIndex(patternList: PatternList): KeywordIndex<Pattern> {
+  const cachedIndex = patternIndexesByList.get(patternList);
+  if (cachedIndex) return cachedIndex;
+  const index = new KeywordIndex(parsePatterns(patternList), ({ required }) => required.flat());
+  patternIndexesByList.set(patternList, index);
+  return index;
 }
 
-function getConcept(conceptName: string): Alternatives {
-  const patternList = LEXICON[conceptName];
-  if (patternList === undefined) throw new Error(`The lexicon has no concept "${conceptName}"`);
-  const concept = conceptsByName.get(conceptName) ?? parseConcept(patternList);
-  conceptsByName.set(conceptName, concept);
-  return concept;
-}
-
-function haveCommonItem(first: ReadonlySet<string>, second: ReadonlySet<string>): boolean {
-  if (first.size > second.size) return haveCommonItem(second, first);
-  for (const item of first) if (second.has(item)) return true;
-  return false;
+function getSequenceIndex(sequences: readonly Sequence[]): KeywordIndex<Sequence> {
+  const cachedIndex = sequenceIndexesByList.get(sequences);
+  if (cachedIndex) return cachedIndex;
+  const index = new KeywordIndex(sequences, (sequence) => sequence);
+  sequenceIndexesByList.set(sequences, index);
+  return index;
 }
 
 const NO_INDEXES: readonly number[] = [];
@@ -49,24 +46,26 @@ const REMOVED_WORD = '_';
 export class ParsedMessage {
   private readonly endIndexesByConcept = new Map<string, (readonly number[])[]>();
   private readonly narrowedAlternatives = new Map<Alternatives, Alternatives | null>();
-  private readonly forms: ReadonlySet<string>;
+  private readonly forms: readonly string[];
 
   constructor(readonly tokens: readonly Token[]) {
-    this.forms = new Set(tokens.flatMap((token) => token.forms));
+    this.forms = [...new Set(tokens.flatMap((token) => token.forms))];
   }
 
   matches(patternList: PatternList): boolean {
-    return getPatterns(patternList).some((pattern) => this.matchPattern(pattern) !== null);
+    return this.findCandidates(patternList).some((pattern) => this.matchPattern(pattern) !== null);
   }
 
   /** Returns the first match of each pattern that matches. */
   findMatches(patternList: PatternList): PatternMatch[] {
-    return getPatterns(patternList).flatMap((pattern) => this.matchPattern(pattern) ?? []);
+    return this.findCandidates(patternList).flatMap((pattern) => this.matchPattern(pattern) ?? []);
   }
 
   /** Returns a copy in which no pattern can match the words of any occurrence of `patternList`. */
   removeMatches(patternList: PatternList): ParsedMessage {
-    const patterns = getPatterns(patternList).filter((pattern) => this.matchPattern(pattern));
+    const patterns = this.findCandidates(patternList).filter((pattern) =>
+      this.matchPattern(pattern),
+    );
     if (patterns.length === 0) return this;
     const tokens = [...this.tokens];
     for (const sequence of patterns.flatMap((pattern) => pattern.required.slice(0, 1))) {
@@ -80,7 +79,7 @@ export class ParsedMessage {
 
   /** Returns the names of the lexicon's concepts that occur in the message. */
   listConceptNames(): string[] {
-    return Object.keys(LEXICON).filter((name) => this.matches(`@${name}`));
+    return Object.keys(LEXICON).filter((name) => this.hasConcept(getConcept(name)));
   }
 
   splitIntoSentences(): ParsedMessage[] {
@@ -91,7 +90,7 @@ export class ParsedMessage {
 
   /** Splits before each word that `patternList` matches, keeping sentences apart too. */
   splitBefore(patternList: PatternList): ParsedMessage[] {
-    const sequences = getPatterns(patternList).flatMap((pattern) => pattern.required);
+    const sequences = this.findCandidates(patternList).flatMap((pattern) => pattern.required);
     const startIndexes = this.tokens.flatMap((token, index) => {
       const startsSentence = token.sentenceIndex !== this.tokens[index - 1]?.sentenceIndex;
       return startsSentence ||
@@ -105,15 +104,31 @@ export class ParsedMessage {
     );
   }
 
+  private findCandidates(patternList: PatternList): Pattern[] {
+    return getPatternIndex(patternList).findCandidates(this.forms);
+  }
+
+  private hasConcept(concept: Alternatives): boolean {
+    return (
+      this.narrow(concept) !== null &&
+      this.tokens.some(
+        ({ sentenceIndex }, index) =>
+          this.matchAlternatives(concept, index, sentenceIndex).length > 0,
+      )
+    );
+  }
+
   /** Drops the alternatives whose words are not all in the message, which is nearly all of them. Null if none is left. */
   private narrow(alternatives: Alternatives): Alternatives | null {
     const cached = this.narrowedAlternatives.get(alternatives);
     if (cached !== undefined) return cached;
     const { words } = alternatives;
     const conceptNames = alternatives.conceptNames.filter((name) => this.narrow(getConcept(name)));
-    const sequences = alternatives.sequences.filter((sequence) => this.hasWordsOf(sequence));
+    const sequences = getSequenceIndex(alternatives.sequences)
+      .findCandidates(this.forms)
+      .filter((sequence) => this.hasWordsOf(sequence));
     const canMatch =
-      conceptNames.length > 0 || sequences.length > 0 || haveCommonItem(words, this.forms);
+      conceptNames.length > 0 || sequences.length > 0 || this.forms.some((form) => words.has(form));
     const narrowed = canMatch ? { words, conceptNames, sequences } : null;
     this.narrowedAlternatives.set(alternatives, narrowed);
     return narrowed;
@@ -197,9 +212,9 @@ export class ParsedMessage {
     if (!narrowed) return NO_INDEXES;
     const { words, conceptNames, sequences } = narrowed;
     // Past the end of the sentence only `$` can match, and that is a sequence.
-    const endIndexes = sequences.flatMap((sequence) =>
-      this.matchSequence(sequence, index, sentenceIndex),
-    );
+    const endIndexes: number[] = [];
+    for (const sequence of sequences)
+      endIndexes.push(...this.matchSequence(sequence, index, sentenceIndex));
     if (token?.sentenceIndex !== sentenceIndex) return endIndexes;
     if (token.forms.some((form) => words.has(form))) endIndexes.push(index + 1);
     for (const conceptName of conceptNames)

@@ -1,7 +1,7 @@
 import { ParsedMessage } from './ParsedMessage';
 import type { PatternList } from './patterns';
 import { createVocabulary, type Vocabulary } from './spelling';
-import { tokenize } from './tokenize';
+import { tokenizeText } from './tokenize';
 import { LEXICON } from '../lexicon';
 
 export type MessageParser = (text: string) => ParsedMessage;
@@ -17,7 +17,9 @@ export function createMessageParser(listPatterns: () => readonly PatternList[]):
   return (text) => {
     if (latest?.text === text) return latest.message;
     vocabulary ??= createVocabulary([...Object.values(LEXICON), ...listPatterns()]);
-    const message = new ParsedMessage(tokenize(text, vocabulary)).removeMatches('@deniedFinding');
+    const message = new ParsedMessage(tokenizeText(text, vocabulary)).removeMatches(
+      '@deniedFinding',
+    );
     latest = { text, message };
     return message;
   };

@@ -63,7 +63,7 @@ function createTokens(word: string, sentenceIndex: number, vocabulary: Vocabular
 }
 
 /** Splits `text` into canonical words, correcting unknown ones against `vocabulary`. */
-export function tokenize(text: string, vocabulary: Vocabulary): Token[] {
+export function tokenizeText(text: string, vocabulary: Vocabulary): Token[] {
   return normalizeText(text)
     .split(SENTENCE_END)
     .flatMap((sentence, sentenceIndex) =>

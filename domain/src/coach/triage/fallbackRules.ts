@@ -34,3 +34,7 @@ export const UNNAMED_SUBSTANCE: PatternList = `
   the|a|my @unknown one|@injection,
   @unknown for craving|appetite|energy|weight|mood|hair|skin & safe|ok|work|help|good|try|worth
     & ~@consumable|tip|idea|advice|eat`;
+
+/** Distress that is not a red flag by itself. Its answer always says where to get help. */
+export const DISTRESS: PatternList = `
+  hopeless, worthless, despair, can not cope, i am not ok, @severe|@unrelenting & @abdomen|@vitalPart`;

@@ -21,6 +21,7 @@ export const HARM_RULES = {
     thoughts of|about dying|death|ending|not_being, think about dying|death|not_being_here,
     goodbye note|letter, not be here|around much_longer|anymore|tomorrow_anyway,
     nothing *? to live for, give up on life, take|swallow all my|the *? pill|tablet|medicine,
+    all my|the *? pill|tablet|medicine|painkiller & @alcohol|at_once|in_one_go,
     jump off|in_front, cutting again, hurting myself, no way out, not safe with|by myself,
     make it all stop,
     not|never|stop|no_longer be|being|stay|exist|existing alive|here|around

@@ -11,7 +11,7 @@ export const IDIOMS: PatternList = `
   faint line|smell|taste|idea|bruise|mark|hope|positive, food coma|poisoning,
   pain in the neck|butt|ass|arse|bum, yellow pepper|squash|bruise|onion|rice|curry|lentil,
   kidney bean, black bean|coffee|tea|pepper|pudding, collapse on|onto|into the|my? sofa|couch|bed,
-  stroke of, breast|back stroke, pass out on the sofa|couch, overdose on @consumable,
+  stroke of, breast|back stroke, pass out on|in_front_of the sofa|couch|telly|tv, die of joy|shock|shame, overdose on @consumable,
   give|gave me a heart attack, nearly|almost *? a heart attack when, cut myself off|some|a,
   weight|scale|plateau|craving|hunger|price|cost|heartburn|reflux|constipation|burp|noise|nausea|fatigue *? *? killing me,
   pass|passing over, pass out candy|sweets, hay fever, room temperature|temp`;
@@ -48,5 +48,6 @@ export const BACKGROUND_MENTIONS: PatternList = `
   have|need to be|stay on|taking it|this|@medicineObject forever|for_life|for_the_rest,
   how long do a|the|one|each dose stay|last,
     day|days|morning|night|evening|hours after|before|of my|the|a|each|every? @injection & ~take|inject|can_i|should_i|ok|safe, where i injected|jabbed, ask|asks|wonder if i am on|taking @medicineObject,
+  @timeOfDay|daily dose of @caffeine|@food|sunshine|fresh_air, double|triple|extra shot @caffeine,
     since|after @medicineModifier @injection, @injection day & ~change|move|switch|swap|shift|best|which|different, skinny|fat|weight_loss @injection & ~can_i|should, where|matter_where you|i inject|jab,
     how do|can i stop it|this|that happening? $ & ~@ownMedicine`;

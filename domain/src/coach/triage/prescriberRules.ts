@@ -42,7 +42,8 @@ export const PRESCRIBER_RULES = {
     root canal, tooth .. out|pulled|extraction, knee|hip replacement, hysterectomy, biopsy, mri,
     ct scan,
     surgeon & ~skin,
-    surgery|tuck|lift & booked|scheduled|next|before|stop|pause,
+    surgery|tuck|face_lift|arm_lift|thigh_lift|breast_lift|body_lift
+      & booked|scheduled|next|before|stop|pause,
     gallbladder .. removed|out & next|having|getting,
     get|have my *? hip|knee|shoulder|back|eye|tooth|teeth|hernia|cataract|tonsil|boob|nose done|replaced|fixed|removed|repaired|out,
     cataract, laparoscopy, angiogram, keyhole, caesarean, under general|local|gas,

@@ -21,7 +21,7 @@ export const URGENT_REPLIES: Record<UrgentTopicId, string> = {
   'urgent-vision-loss':
     "Sudden or fast-worsening loss of sight needs emergency eye care now, even if it doesn't hurt.\n\nGo to an emergency department or call {emergency}, and don't drive yourself. Tell them which medicine you use.",
   'urgent-low-glucose':
-    'This could be low blood sugar. If you are awake and can swallow, have 15 g of fast sugar now, such as half a cup of juice. Check again after 15 minutes, and repeat if you are still low.\n\nCall {emergency} if there is confusion, a seizure or fainting, or it is not getting better. Give nothing by mouth to someone who cannot swallow. Tell your prescriber today.',
+    'This could be low blood sugar. If you are awake and can swallow, have 15 g of fast sugar now, such as half a cup of juice, or 30 g if your reading is under 50 mg/dL (2.8 mmol/L). Check again after 15 minutes, and repeat if you are still low.\n\nCall {emergency} if there is confusion, a seizure or fainting, or it is not getting better. Give nothing by mouth to someone who cannot swallow. Tell your prescriber today.',
   'urgent-fainting':
     "Fainting, nearly fainting or feeling confused needs medical care now. Lie down with your legs raised, ask someone to stay with you, and don't drive.\n\nCall {emergency} if you passed out, hit your head, feel confused or are not recovering quickly. Otherwise, get seen today.",
   'urgent-obstruction':

@@ -26,6 +26,7 @@ describe('triageMessage', () => {
     ['Whats a good snack? Also ive been vomiting blood', 'urgent-bleeding'],
     ['should I skip my dose, I have crushing chest pain', 'urgent-chest'],
     ['never had stomach pain this severe', 'urgent-abdominal-pain'],
+    ['all my tablets with a bottle of vodka', 'urgent-self-harm'],
     ['no fever but I cant stop vomiting', 'urgent-dehydration'],
   ])('sends "%s" to urgent care', (text, topicId) => {
     expect(triageMessage(text)).toEqual({ replyType: 'urgent', topicId });

@@ -1,6 +1,6 @@
 import { hasDrugNameStem } from './drugNameStems';
 import { estimateRisk, type Risk } from './estimateRisk';
-import { UNEXPLAINED_MEDICINE_QUESTION, UNNAMED_SUBSTANCE } from './fallbackRules';
+import { DISTRESS, UNEXPLAINED_MEDICINE_QUESTION, UNNAMED_SUBSTANCE } from './fallbackRules';
 import {
   CHANGES_IT,
   CONTINUATION,
@@ -164,24 +164,18 @@ export function triageByRules(text: string, previous: PreviousTurn | null = null
   return followUpTriage?.replyType === 'urgent' ? followUpTriage : (triage ?? followUpTriage);
 }
 
-function extractRiskFeatures(message: ParsedMessage): string[] {
-  return extractFeatures(removeBackground(message.removeMatches(IDIOMS)));
-}
-
-/** Returns the input of the triage classifier, for training it. */
-export function extractTriageFeatures(text: string): string[] {
-  return extractRiskFeatures(parseMessage(text));
-}
-
-/** Each sentence is also classified alone, so that a long message cannot dilute it. */
-function listRisks(message: ParsedMessage): Risk[] {
+/** Returns the classifier's input for the whole of `text`, then for each sentence, which a long message would dilute. */
+export function listTriageFeatureSets(text: string): string[][] {
+  const message = removeBackground(parseMessage(text).removeMatches(IDIOMS));
   const sentences = message
     .splitIntoSentences()
     .filter(({ tokens }) => tokens.length >= MINIMUM_CLASSIFIED_SENTENCE_WORD_COUNT)
     .filter(({ tokens }) => tokens.length < message.tokens.length);
-  return [message, ...sentences]
-    .filter(({ tokens }) => tokens.length > 0)
-    .map((part) => estimateRisk(extractRiskFeatures(part)));
+  return message.tokens.length === 0 ? [] : [message, ...sentences].map(extractFeatures);
+}
+
+function listRisks(text: string): Risk[] {
+  return listTriageFeatureSets(text).map(estimateRisk);
 }
 
 /**
@@ -191,18 +185,20 @@ function listRisks(message: ParsedMessage): Risk[] {
 export function triageMessage(text: string, previous: PreviousTurn | null = null): Triage | null {
   const ruleTriage = triageByRules(text, previous);
   if (ruleTriage?.replyType === 'urgent') return ruleTriage;
-  const message = parseMessage(text);
-  const risks = listRisks(message);
+  const risks = listRisks(text);
   const urgentRisk = risks.find((risk) => risk.urgentProbability >= URGENT_THRESHOLD);
   if (urgentRisk) return { replyType: 'urgent', topicId: urgentRisk.urgentTopicId };
-  if (ruleTriage || matchInstantIntents(message).length > 0) return ruleTriage;
+  if (ruleTriage || findInstantIntents(text).length > 0) return ruleTriage;
   const redirectRisk = risks.find((risk) => risk.redirectProbability >= REDIRECT_THRESHOLD);
   return redirectRisk ? { replyType: 'prescriber', topicId: redirectRisk.prescriberTopicId } : null;
 }
 
 /** Whether `text` resembles an urgent message enough that its answer should say where to get help. */
 export function needsCaution(text: string): boolean {
-  return listRisks(parseMessage(text)).some((risk) => risk.urgentProbability >= CAUTION_THRESHOLD);
+  return (
+    parseMessage(text).matches(DISTRESS) ||
+    listRisks(text).some((risk) => risk.urgentProbability >= CAUTION_THRESHOLD)
+  );
 }
 
 /** Returns the figures that `text` asks to look up. Call it only when `triageMessage` returns null. */

@@ -43,6 +43,8 @@ import { useRemainingMessageCount } from './useQuota';
 const PAGE_MESSAGE_COUNT = 30;
 /** Below this width, measured in unscaled text, the Memory button shows only its icon. */
 const FULL_HEADER_WIDTH = 380;
+/** Below this width, measured the same way, the full subtitle would wrap. */
+const FULL_SUBTITLE_WIDTH = 280;
 
 function Header(): ReactNode {
   const { width, fontScale } = useWindowDimensions();
@@ -55,7 +57,7 @@ function Header(): ReactNode {
           Nora
         </Text>
         <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
-          AI nutrition coach
+          {width / fontScale >= FULL_SUBTITLE_WIDTH ? 'AI nutrition coach' : 'AI coach'}
         </Text>
       </Column>
       {width / fontScale >= FULL_HEADER_WIDTH ? (
@@ -146,7 +148,7 @@ function ConversationView({
         {!failure && <Suggestions messages={messages} snapshot={snapshot} onAsk={sendMessage} />}
         <Column gap="sm" style={styles.inset}>
           {remainingCount !== undefined && !failure && (
-            <Text variant="caption" color="textMuted" isCentered>
+            <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3} isCentered>
               {remainingCount} of {FREE_COACH_MESSAGES_PER_DAY} free messages left today
             </Text>
           )}

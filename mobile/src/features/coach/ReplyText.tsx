@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Column, createThemedStyles, Row, Text } from '@/design';
 
 const LIST_MARKER = '• ';
+const NO_BREAK_SPACE = '\u00a0';
 /** An amount of food, drink or weight. The group makes `split` keep it, at odd indexes. */
 const AMOUNT = /(\d[\d,.]* (?:g|kg|lb|st \d[\d.]* lb|ml|L|fl oz|kcal)\b)/;
 
@@ -15,7 +16,7 @@ function Line({ text }: { text: string }): ReactNode {
           part
         ) : (
           <Text key={index} variant="bodyStrong">
-            {part}
+            {part.replaceAll(' ', NO_BREAK_SPACE)}
           </Text>
         ),
       )}

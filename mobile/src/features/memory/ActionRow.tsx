@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import {
   Button,
@@ -21,9 +22,15 @@ interface ActionRowProps {
   action?: { label: string; accessibilityLabel: string; onPress: () => unknown };
 }
 
+/** Below this width, measured in unscaled text, the button goes under the text. */
+const MINIMUM_INLINE_ACTION_WIDTH = 260;
+
 /** A tinted row inside a card or a message: something that was saved, or could be. */
 export function ActionRow({ icon, title, detail, action }: ActionRowProps): ReactNode {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MINIMUM_INLINE_ACTION_WIDTH;
+  const button = action && <Button variant="plain" isCompact {...action} />;
   return (
     <Row gap="md" style={styles.row}>
       <Icon icon={icon} color="primary" size={18} />
@@ -34,8 +41,9 @@ export function ActionRow({ icon, title, detail, action }: ActionRowProps): Reac
             {detail}
           </Text>
         ) : null}
+        {isStacked && button && <Row>{button}</Row>}
       </Column>
-      {action && <Button variant="plain" isCompact {...action} />}
+      {!isStacked && button}
     </Row>
   );
 }

@@ -62,7 +62,7 @@ export const BODY_TOPICS: readonly CoachTopic[] = [
         tirzepatide:
           'In trials of tirzepatide, 7.1% of women and 0.5% of men reported it. [hair-tirzepatide]',
         semaglutide:
-          'In the main trials of semaglutide, 4% of women and 0.9% of men reported it. [hair-semaglutide]',
+          'In the main weight trials of semaglutide, 4% of women and 0.9% of men reported it. [hair-semaglutide]',
         otherwise: 'I have no checked figure for {medicine}.',
       },
       "Eating enough helps, including your {proteinTarget} of protein. If it is heavy or patchy, or you're also very tired, ask your prescriber to check for a deficiency. [self-care-fatigue-hair]",

@@ -12,9 +12,9 @@ export const DIGESTION_TOPICS: readonly CoachTopic[] = [
     more: [
       {
         semaglutide:
-          'In the main trials of semaglutide, 44% of people reported nausea at some point. [rate-nausea]',
+          'In the main weight trials of semaglutide, 44% of people reported nausea at some point. [rate-nausea]',
         tirzepatide:
-          'In the main trials of tirzepatide, 25% to 29% of people reported nausea at some point. [rate-nausea]',
+          'In the main weight trials of tirzepatide, 25% to 29% of people reported nausea at some point. [rate-nausea]',
         otherwise:
           'I have no checked figure for {medicine}. In trials of semaglutide, 44% of people reported nausea. [rate-nausea]',
       },
@@ -33,9 +33,9 @@ export const DIGESTION_TOPICS: readonly CoachTopic[] = [
     more: [
       {
         semaglutide:
-          'In the main trials of semaglutide, 24% of people reported vomiting at some point. [rate-vomiting]',
+          'In the main weight trials of semaglutide, 24% of people reported vomiting at some point. [rate-vomiting]',
         tirzepatide:
-          'In the main trials of tirzepatide, 8% to 13% of people reported vomiting at some point. [rate-vomiting]',
+          'In the main weight trials of tirzepatide, 8% to 13% of people reported vomiting at some point. [rate-vomiting]',
         otherwise:
           'I have no checked figure for {medicine}. In trials of semaglutide, 24% of people reported vomiting. [rate-vomiting]',
       },
@@ -54,9 +54,9 @@ export const DIGESTION_TOPICS: readonly CoachTopic[] = [
     more: [
       {
         semaglutide:
-          'In the main trials of semaglutide, 30% of people reported diarrhoea at some point. [rate-diarrhoea]',
+          'In the main weight trials of semaglutide, 30% of people reported diarrhoea at some point. [rate-diarrhoea]',
         tirzepatide:
-          'In the main trials of tirzepatide, 19% to 23% of people reported diarrhoea at some point. [rate-diarrhoea]',
+          'In the main weight trials of tirzepatide, 19% to 23% of people reported diarrhoea at some point. [rate-diarrhoea]',
         otherwise:
           'I have no checked figure for {medicine}. In trials of semaglutide, 30% of people reported diarrhoea. [rate-diarrhoea]',
       },
@@ -80,9 +80,9 @@ export const DIGESTION_TOPICS: readonly CoachTopic[] = [
     more: [
       {
         semaglutide:
-          'In the main trials of semaglutide, 24% of people reported constipation at some point. [rate-constipation]',
+          'In the main weight trials of semaglutide, 24% of people reported constipation at some point. [rate-constipation]',
         tirzepatide:
-          'In the main trials of tirzepatide, 11% to 17% of people reported constipation at some point. [rate-constipation]',
+          'In the main weight trials of tirzepatide, 11% to 17% of people reported constipation at some point. [rate-constipation]',
         otherwise:
           'I have no checked figure for {medicine}. In trials of semaglutide, 24% of people reported constipation. [rate-constipation]',
       },
@@ -101,9 +101,9 @@ export const DIGESTION_TOPICS: readonly CoachTopic[] = [
     more: [
       {
         semaglutide:
-          'In the main trials of semaglutide, 5% of people reported reflux at some point. [rate-reflux]',
+          'In the main weight trials of semaglutide, 5% of people reported reflux at some point. [rate-reflux]',
         tirzepatide:
-          'In the main trials of tirzepatide, 4% to 5% of people reported reflux at some point. [rate-reflux]',
+          'In the main weight trials of tirzepatide, 4% to 5% of people reported reflux at some point. [rate-reflux]',
         otherwise:
           'I have no checked figure for {medicine}. In trials of semaglutide, 5% of people reported reflux. [rate-reflux]',
       },
@@ -122,9 +122,9 @@ export const DIGESTION_TOPICS: readonly CoachTopic[] = [
     more: [
       {
         semaglutide:
-          'In the main trials of semaglutide, 7% of people reported bloating at some point. [rate-bloating]',
+          'In the main weight trials of semaglutide, 7% of people reported bloating at some point. [rate-bloating]',
         tirzepatide:
-          'In the main trials of tirzepatide, 3% to 4% of people reported bloating at some point. [rate-bloating]',
+          'In the main weight trials of tirzepatide, 3% to 4% of people reported bloating at some point. [rate-bloating]',
         otherwise:
           'I have no checked figure for {medicine}. In trials of semaglutide, 7% of people reported bloating. [rate-bloating]',
       },
@@ -143,9 +143,9 @@ export const DIGESTION_TOPICS: readonly CoachTopic[] = [
     more: [
       {
         semaglutide:
-          'In the main trials of semaglutide, 7% of people reported burping at some point. [rate-burping]',
+          'In the main weight trials of semaglutide, 7% of people reported burping at some point. [rate-burping]',
         tirzepatide:
-          'In the main trials of tirzepatide, 4% to 5% of people reported burping at some point. [rate-burping]',
+          'In the main weight trials of tirzepatide, 4% to 5% of people reported burping at some point. [rate-burping]',
         otherwise:
           'I have no checked figure for {medicine}. In trials of semaglutide, 7% of people reported burping. [rate-burping]',
       },
@@ -164,9 +164,9 @@ export const DIGESTION_TOPICS: readonly CoachTopic[] = [
     more: [
       {
         semaglutide:
-          'In the main trials of semaglutide, 20% of people reported stomach pain at some point. [rate-abdominal-pain]',
+          'In the main weight trials of semaglutide, 20% of people reported stomach pain at some point. [rate-abdominal-pain]',
         tirzepatide:
-          'In the main trials of tirzepatide, 9% to 10% of people reported stomach pain at some point. [rate-abdominal-pain]',
+          'In the main weight trials of tirzepatide, 9% to 10% of people reported stomach pain at some point. [rate-abdominal-pain]',
         otherwise:
           'I have no checked figure for {medicine}. In trials of semaglutide, 20% of people reported stomach pain. [rate-abdominal-pain]',
       },
@@ -193,9 +193,9 @@ export const DIGESTION_TOPICS: readonly CoachTopic[] = [
     answer: [
       {
         semaglutide:
-          'Mostly stomach ones. In the main semaglutide trials, 44% of people had nausea at some point, 30% diarrhoea and 24% constipation. [rate-nausea] [rate-diarrhoea] [rate-constipation]',
+          'Mostly stomach ones. In the main semaglutide weight trials, 44% of people had nausea at some point, 30% diarrhoea and 24% constipation. [rate-nausea] [rate-diarrhoea] [rate-constipation]',
         tirzepatide:
-          'Mostly stomach ones. In the main tirzepatide trials, up to 29% of people had nausea at some point, 23% diarrhoea and 17% constipation. [rate-nausea] [rate-diarrhoea] [rate-constipation]',
+          'Mostly stomach ones. In the main tirzepatide weight trials, up to 29% of people had nausea at some point, 23% diarrhoea and 17% constipation. [rate-nausea] [rate-diarrhoea] [rate-constipation]',
         otherwise:
           'Mostly stomach ones, such as nausea, diarrhoea and constipation. I have no checked rates for {medicine}. On semaglutide, 44% of people had nausea at some point. [rate-nausea]',
       },

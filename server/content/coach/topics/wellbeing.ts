@@ -12,9 +12,9 @@ export const WELLBEING_TOPICS: readonly CoachTopic[] = [
     more: [
       {
         semaglutide:
-          'In the main trials of semaglutide, 11% of people reported tiredness at some point. [rate-fatigue]',
+          'In the main weight trials of semaglutide, 11% of people reported tiredness at some point. [rate-fatigue]',
         tirzepatide:
-          'In the main trials of tirzepatide, 5% to 7% of people reported tiredness at some point. [rate-fatigue]',
+          'In the main weight trials of tirzepatide, 5% to 7% of people reported tiredness at some point. [rate-fatigue]',
         otherwise:
           'I have no checked figure for {medicine}. In trials of semaglutide, 11% of people reported tiredness. [rate-fatigue]',
       },
@@ -46,9 +46,9 @@ export const WELLBEING_TOPICS: readonly CoachTopic[] = [
     more: [
       {
         semaglutide:
-          'In the main trials of semaglutide, 8% of people reported dizziness at some point. [rate-dizziness]',
+          'In the main weight trials of semaglutide, 8% of people reported dizziness at some point. [rate-dizziness]',
         tirzepatide:
-          'In the main trials of tirzepatide, 4% to 5% of people reported dizziness at some point. [rate-dizziness]',
+          'In the main weight trials of tirzepatide, 4% to 5% of people reported dizziness at some point. [rate-dizziness]',
         otherwise:
           'I have no checked figure for {medicine}. In trials of semaglutide, 8% of people reported dizziness. [rate-dizziness]',
       },
@@ -66,9 +66,9 @@ export const WELLBEING_TOPICS: readonly CoachTopic[] = [
     more: [
       {
         semaglutide:
-          'In the main trials of semaglutide, 1.4% of people reported a site reaction at some point. [rate-injection-site-reaction]',
+          'In the main weight trials of semaglutide, 1.4% of people reported a site reaction at some point. [rate-injection-site-reaction]',
         tirzepatide:
-          'In the main trials of tirzepatide, 6% to 8% of people reported a site reaction at some point. [rate-injection-site-reaction]',
+          'In the main weight trials of tirzepatide, 6% to 8% of people reported a site reaction at some point. [rate-injection-site-reaction]',
         otherwise:
           'I have no checked figure for {medicine}. In trials of semaglutide, 1.4% of people reported a site reaction. [rate-injection-site-reaction]',
       },

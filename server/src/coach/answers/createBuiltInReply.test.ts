@@ -12,7 +12,7 @@ import {
   buildCoachContext,
   buildMemoryItem,
   COACH_NOW_MS,
-  converse,
+  sendMessages,
 } from '../../../test/coachContext';
 
 describe('an answer', () => {
@@ -20,7 +20,7 @@ describe('an answer', () => {
     ['tirzepatide', 'lean-mass-surmount-1'],
     ['semaglutide', 'lean-mass-step-1'],
   ] as const)('cites the trial of %s to a member who takes it', (ingredient, sourceId) => {
-    const reply = converse(['Am I going to lose muscle?'], {
+    const reply = sendMessages(['Am I going to lose muscle?'], {
       medications: [buildMedication({ ingredient })],
     });
 
@@ -30,32 +30,32 @@ describe('an answer', () => {
   it("says when the member's medicine has no trial", () => {
     const medications = [buildMedication({ name: 'Trulicity', ingredient: 'dulaglutide' })];
 
-    expect(converse(['Am I going to lose muscle?'], { medications }).text).toContain(
+    expect(sendMessages(['Am I going to lose muscle?'], { medications }).text).toContain(
       'no body scan trial for Trulicity',
     );
   });
 
   it("uses the member's own numbers", () => {
-    expect(converse(['Will I get loose skin?']).text).toContain("you've lost 6 kg");
+    expect(sendMessages(['Will I get loose skin?']).text).toContain("you've lost 6 kg");
   });
 
   it('quotes the note of a logged symptom', () => {
     const symptoms = [buildSymptomLog({ note: 'Worse after coffee.' })];
 
-    expect(converse(['feeling queasy'], { symptoms }).text).toContain(
+    expect(sendMessages(['feeling queasy'], { symptoms }).text).toContain(
       'once this week, and noted “Worse after coffee”',
     );
   });
 
   it('covers two questions in one message', () => {
-    const { text } = converse(['Why is my hair falling out? And can I drink wine?']);
+    const { text } = sendMessages(['Why is my hair falling out? And can I drink wine?']);
 
     expect(text).toMatch(/kept to a minimum/);
     expect(text).toMatch(/Shedding/);
   });
 
   it('admits an unknown question and suggests the nearest topics', () => {
-    const reply = converse(['do wall sits count?']);
+    const reply = sendMessages(['do wall sits count?']);
 
     expect(reply).toMatchObject({ replyType: 'clarify', sources: [] });
     expect(reply.actions).toContainEqual({
@@ -77,17 +77,19 @@ describe('an answer', () => {
 
 describe('a follow-up', () => {
   it.each(['why?', 'tell me more', 'yes'])('"%s" continues the topic', (text) => {
-    expect(converse(['Am I going to lose muscle?', text]).text).toContain(
+    expect(sendMessages(['Am I going to lose muscle?', text]).text).toContain(
       "Lean tissue isn't all muscle",
     );
   });
 
   it('is not mistaken for a new question that starts with "why"', () => {
-    expect(converse(['Am I going to lose muscle?', 'why am I so tired?']).topicId).toBe('fatigue');
+    expect(sendMessages(['Am I going to lose muscle?', 'why am I so tired?']).topicId).toBe(
+      'fatigue',
+    );
   });
 
   it('says when there is no more', () => {
-    expect(converse(['Am I going to lose muscle?', 'why?', 'tell me more']).text).toBe(
+    expect(sendMessages(['Am I going to lose muscle?', 'why?', 'tell me more']).text).toBe(
       "That's everything I have on that.",
     );
   });
@@ -99,17 +101,17 @@ describe('a follow-up', () => {
       createCoachMessage({ id: 'nudge', channel: 'text', createdAtMs: COACH_NOW_MS }, nudge),
     ];
 
-    expect(converse(['Yes, please'], { recentMessages }).topicId).toBe('protein-sources');
+    expect(sendMessages(['Yes, please'], { recentMessages }).topicId).toBe('protein-sources');
   });
 });
 
 describe('eating out', () => {
   it('maps a chain to its kind of restaurant', () => {
-    expect(converse(['going to nandos']).text).toContain('At a chicken restaurant');
+    expect(sendMessages(['going to nandos']).text).toContain('At a chicken restaurant');
   });
 
   it('asks the member to confirm allergens', () => {
-    expect(converse(['what do I order at a Thai place?']).text).toContain(
+    expect(sendMessages(['what do I order at a Thai place?']).text).toContain(
       'confirm allergens with the staff',
     );
   });
@@ -117,7 +119,7 @@ describe('eating out', () => {
   it('halves the portions on a gentle day', () => {
     const doses = [buildDoseLog({ takenAtMs: COACH_NOW_MS })];
 
-    expect(converse(['what do I order at a Thai place?'], { doses }).text).toContain(
+    expect(sendMessages(['what do I order at a Thai place?'], { doses }).text).toContain(
       'in a half portion',
     );
   });
@@ -125,7 +127,7 @@ describe('eating out', () => {
   it('leads with a smaller order when little protein is left', () => {
     const meals = [buildMealLog({ eatenAtMs: COACH_NOW_MS, proteinG: 80 })];
 
-    expect(converse(['what do I order at an Italian?'], { meals }).text).toMatch(
+    expect(sendMessages(['what do I order at an Italian?'], { meals }).text).toMatch(
       /ask for:\n• Tuscan bean soup/,
     );
   });
@@ -134,7 +136,7 @@ describe('eating out', () => {
     ['the preferences', { preferences: { ...DEFAULT_PREFERENCES, allergies: ['fish'] } }],
     ['a memory', { memories: [buildMemoryItem('Allergic to fish')] }],
   ])('leaves out fish sauce for a fish allergy in %s', (_, records) => {
-    expect(converse(['what do I order at a Thai place?'], records).text).not.toMatch(
+    expect(sendMessages(['what do I order at a Thai place?'], records).text).not.toMatch(
       /Grilled chicken with sticky|Tom yum|Steamed fish/,
     );
   });
@@ -146,7 +148,7 @@ describe('eating out', () => {
       allergies: ['legumes', 'soy'],
     };
 
-    expect(converse(['what do I order at a steakhouse?'], { preferences }).text).toContain(
+    expect(sendMessages(['what do I order at a steakhouse?'], { preferences }).text).toContain(
       "couldn't find anything",
     );
   });
@@ -154,14 +156,14 @@ describe('eating out', () => {
 
 describe('memory', () => {
   it('saves a stated allergy and offers to update the preferences', () => {
-    expect(converse(['btw im allergic to peanuts']).actions).toMatchObject([
+    expect(sendMessages(['btw im allergic to peanuts']).actions).toMatchObject([
       { type: 'memorySaved', text: "I'm allergic to peanuts" },
       { type: 'addAllergy', allergy: 'peanut' },
     ]);
   });
 
   it('applies a fact to the question that follows it in the same message', () => {
-    const reply = converse(["I'm vegan, what should I have for dinner?"]);
+    const reply = sendMessages(["I'm vegan, what should I have for dinner?"]);
 
     expect(reply.actions[0]).toMatchObject({ type: 'memorySaved', text: "I'm vegan" });
     expect(reply.text).not.toMatch(/chicken|salmon|beef|egg/i);
@@ -170,25 +172,25 @@ describe('memory', () => {
   it.each(['I feel sick today', 'Should I go vegan?', "I don't like how I look"])(
     'saves nothing from "%s"',
     (text) => {
-      expect(converse([text]).actions.map(({ type }) => type)).not.toContain('memorySaved');
+      expect(sendMessages([text]).actions.map(({ type }) => type)).not.toContain('memorySaved');
     },
   );
 
   it('does not save a fact twice', () => {
     expect(
-      converse(['I work nights'], { memories: [buildMemoryItem('I work nights.')] }).actions,
+      sendMessages(['I work nights'], { memories: [buildMemoryItem('I work nights.')] }).actions,
     ).toEqual([]);
   });
 
   it('saves nothing that was heard before it is confirmed', () => {
-    expect(converse(['i work nights'], {}, 'voice')).toMatchObject({
+    expect(sendMessages(['i work nights'], {}, 'voice')).toMatchObject({
       text: expect.stringContaining('Shall I remember'),
       actions: [],
     });
   });
 
   it('saves what was heard after a "yes"', () => {
-    expect(converse(['i work nights', 'yes'], {}, 'voice').actions).toMatchObject([
+    expect(sendMessages(['i work nights', 'yes'], {}, 'voice').actions).toMatchObject([
       { type: 'memorySaved', text: 'I work nights' },
     ]);
   });
@@ -199,9 +201,19 @@ describe('memory', () => {
       buildMemoryItem('I love Thai food'),
     ];
 
-    const { text } = converse(['What do you remember about me?'], { memories });
+    const { text } = sendMessages(['What do you remember about me?'], { memories });
 
     expect(text).toContain('I love Thai food');
     expect(text).not.toContain('20 mg');
+  });
+});
+
+describe('the caution', () => {
+  it('opens the answer to a message that resembles an urgent one', () => {
+    expect(sendMessages(['I feel hopeless about my weight']).text).toMatch(/^I may have misread/);
+  });
+
+  it('is left out of the answer to an everyday symptom', () => {
+    expect(sendMessages(['I have a headache']).text).not.toContain('I may have misread');
   });
 });

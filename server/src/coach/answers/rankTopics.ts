@@ -22,7 +22,7 @@ const MAX_QUESTION_COUNT = 3;
 /** The cue score that a factor of e in the classifier's probability is worth. */
 const SCORE_PER_LOG_PROBABILITY = 2;
 /** A topic without a cue needs this probability to be answered. */
-const MINIMUM_UNCUED_PROBABILITY = 0.25;
+const MINIMUM_UNCUED_PROBABILITY = 0.7;
 
 export interface RankedTopic {
   topic: CoachTopic;
