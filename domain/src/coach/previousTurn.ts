@@ -3,7 +3,7 @@ import { HOUR_MS } from '../time';
 import type { PreviousTurn } from './triage/triageMessage';
 
 /** After this long, a short message starts a new conversation instead of following up the last one. */
-export const FOLLOW_UP_TIMEOUT_MS = 2 * HOUR_MS;
+const FOLLOW_UP_TIMEOUT_MS = 2 * HOUR_MS;
 
 /** Returns the turn that a new message may follow up. `messages` are the thread's latest, oldest first. */
 export function findPreviousTurn(

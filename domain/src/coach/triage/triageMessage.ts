@@ -13,13 +13,13 @@ import {
 import { BACKGROUND_MENTIONS, IDIOMS } from './harmlessPhrases';
 import { PRESCRIBER_RULES, type PrescriberTopicId } from './prescriberRules';
 import { URGENT_RULES, type UrgentTopicId } from './urgentRules';
+import { extractFeatures } from '../classifier/extractFeatures';
 import {
   INSTANT_PATTERN_LISTS,
   LOG_QUESTIONS,
   matchInstantIntents,
   type InstantIntent,
 } from '../instant/instantIntents';
-import { extractFeatures } from '../classifier/extractFeatures';
 import { createMessageParser } from '../language/createMessageParser';
 import { ParsedMessage } from '../language/ParsedMessage';
 import type { PatternList } from '../language/patterns';
@@ -174,8 +174,13 @@ export function listTriageFeatureSets(text: string): string[][] {
   return message.tokens.length === 0 ? [] : [message, ...sentences].map(extractFeatures);
 }
 
+// Several steps of one reply classify the same text.
+let latestClassification: { text: string; risks: Risk[] } | undefined;
+
 function listRisks(text: string): Risk[] {
-  return listTriageFeatureSets(text).map(estimateRisk);
+  if (latestClassification?.text !== text)
+    latestClassification = { text, risks: listTriageFeatureSets(text).map(estimateRisk) };
+  return latestClassification.risks;
 }
 
 /**

@@ -55,5 +55,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.md,
     backgroundColor: colors.background,
   },
-  text: { paddingVertical: SPACING.sm },
+  text: { paddingVertical: SPACING.sm, paddingRight: SPACING.sm },
 }));

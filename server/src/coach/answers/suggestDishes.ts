@@ -37,7 +37,7 @@ function estimateProteinG(dish: Dish): number {
   );
 }
 
-export function filterDishes(dishes: readonly Dish[], rules: FoodRules): Dish[] {
+function filterDishes(dishes: readonly Dish[], rules: FoodRules): Dish[] {
   return dishes.filter((dish) => rules.isAllowed(describeComposition(listIngredientNames(dish))));
 }
 

@@ -25,7 +25,7 @@ export interface ModelRequest {
   signal?: AbortSignal;
 }
 
-export class RejectedSentenceError extends Error {
+class RejectedSentenceError extends Error {
   override name = 'RejectedSentenceError';
 }
 
