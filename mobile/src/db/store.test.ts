@@ -4,12 +4,12 @@ import { createSave } from '@evenweek/domain';
 import { buildWaterLog } from '@evenweek/domain/test';
 import { sql } from 'drizzle-orm';
 
-import { createMemorySqlite } from '../../test/sqlJs';
 import { serializeConnection } from './database';
 import { migrateDatabase } from './migrateDatabase';
 import { openStore } from './store';
 import { outbox } from './tables/local';
 import { waterLogs } from './tables/water';
+import { createMemorySqlite } from '../../test/sqlJs';
 
 const dependencies = { getNowMs: Date.now, createUuid: randomUUID };
 
