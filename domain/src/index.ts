@@ -13,6 +13,7 @@ export * from './subscription';
 export * from './surfaces';
 export * from './symptoms';
 export * from './targets';
+export * from './text';
 export * from './time';
 export * from './transfer';
 export * from './voice';

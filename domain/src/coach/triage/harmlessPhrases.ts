@@ -2,7 +2,7 @@ import type { PatternList } from '../language/patterns';
 
 /** Figures of speech and harmless compounds, blanked before the red flags are matched. */
 export const IDIOMS: PatternList = `
-  die for|to|of_boredom|of_thirst|of_embarrassment|laughing, to die for, kill it|for|time,
+  die for|to|of_boredom|of_thirst|of_embarrassment|laughing, to die for, bored|starving to death, kill it|for|time,
   kill my appetite|craving|hunger|motivation|progress|vibe,
   blood orange|test|work|pressure|sausage|type,
   bloody !@stool|@vomit|@diarrhoea|@urine|nose|mucus|and|$ *, food|fur baby,

@@ -237,6 +237,7 @@ export const PRESCRIBER_RULES = {
     labs|bloodwork|bloods|lab_result|test_result|lipase|creatinine|liver_enzymes|ferritin|tsh,
     history_of|had|diagnosed .. pancreatitis|gallstone,
     my kidney|kidneys|liver|heart .. bad|poor|weak|not|damage, diagnose, without|no a? gallbladder,
+    cpap|bipap|pacemaker|nebuliser|nebulizer|stoma|dialysis|chemo|chemotherapy|radiotherapy,
     gallbladder .. removed|out, a1c|hba1c|cholesterol|triglycerides is|was|came|went|of|has,
     treat|manage|cure|control|fix|lower ... cholesterol|diabetes|ibs|asthma|arthritis|depression|anxiety|thyroid|coeliac|celiac|condition,
     ibs|asthma|arthritis|fibromyalgia|coeliac|celiac & manage|treat|flare|safe,

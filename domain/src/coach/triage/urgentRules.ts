@@ -19,7 +19,8 @@ export const URGENT_RULES = {
     can not swallow, unable to swallow,
     lip|tongue|throat ... @swelling|tight|closing|fat & ~less|fat_free|lose,
     throat .. itchy|tingle|scratchy & lip|tongue|@injection|rash|face,
-    face|eyes .. puffed|blown|ballooned up,
+    face|eyes|lip|tongue .. puffed|blown|blew|blowing|ballooned|ballooning up,
+    lip|tongue .. ballooned|ballooning|inflated|double_in_size,
     cover|come_out|break_out .. itchy|red|raised *? bump|lump|spot|patch|mark|blotch,
     itchy|itch|bumps|red|blotchy .. all_over|everywhere|whole_body|head_to_toe & ~dry,
     throat|airway|windpipe ... shut|block|small|funny|strange|weird|restrict|squeeze

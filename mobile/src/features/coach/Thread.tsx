@@ -1,4 +1,9 @@
-import { formatRelativeDate, getLocalDate, type ChatMessage } from '@evenweek/domain';
+import {
+  capitalizeFirstLetter,
+  formatRelativeDate,
+  getLocalDate,
+  type ChatMessage,
+} from '@evenweek/domain';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 import { Fragment, useRef, type ReactNode } from 'react';
@@ -55,7 +60,7 @@ function Markers({
   const time = formatClockTime(message.createdAtMs);
   return (
     <>
-      {isNewDay && <Marker label={dayLabel.charAt(0).toUpperCase() + dayLabel.slice(1)} />}
+      {isNewDay && <Marker label={capitalizeFirstLetter(dayLabel)} />}
       {isNewChannel && message.channel === 'voice' && (
         <Marker icon={Phone} label={`Call · ${time}`} />
       )}

@@ -1,4 +1,5 @@
 import {
+  capitalizeFirstLetter,
   countDaysBetween,
   countDaysLate,
   formatCount,
@@ -16,10 +17,6 @@ import {
 import { formatClockTime, formatLocalTime, type Option } from '@/design';
 
 const HALF_YEAR_DAYS = 183;
-
-export function capitalizeFirstLetter(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
 
 /** "9 Jan", with the year when it is over half a year from `today`. */
 export function formatShortDate(date: LocalDate, today: LocalDate, pattern = 'd MMM'): string {

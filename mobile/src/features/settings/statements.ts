@@ -110,6 +110,12 @@ export const CREDITS = [
     url: 'https://github.com/googlefonts/noto-emoji',
   },
   {
+    title: 'SCOWL',
+    detail:
+      'English word lists. Copyright Kevin Atkinson, used with the permission in their licence.',
+    url: 'http://wordlist.aspell.net',
+  },
+  {
     title: 'Vosk',
     detail: 'Speech recognition by Alpha Cephei. Apache License 2.0.',
     url: 'https://alphacephei.com/vosk',

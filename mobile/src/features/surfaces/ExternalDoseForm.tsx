@@ -1,4 +1,5 @@
 import {
+  capitalizeFirstLetter,
   findDoseDoubt,
   formatDose,
   parseNumber,
@@ -20,7 +21,6 @@ import {
   Screen,
   Text,
 } from '@/design';
-import { capitalizeFirstLetter } from '@/features/dose/doseText';
 import { useDoseSubmission } from '@/features/dose/log/useDoseSubmission';
 import type { DoseState } from '@/features/dose/queries';
 import { DoseAmountField } from '@/features/medication/DoseAmountField';

@@ -1,4 +1,5 @@
 import {
+  capitalizeFirstLetter,
   containsDoseAdvice,
   extractFoodFacts,
   MAX_MEMORY_LENGTH,
@@ -45,7 +46,7 @@ function formatFact(statement: string): string {
     .replace(/[\s.!?,]+$/, '')
     .replace(/\bi['’]?m\b/gi, "I'm")
     .replace(/\bi\b/g, 'I');
-  return fact.charAt(0).toUpperCase() + fact.slice(1);
+  return capitalizeFirstLetter(fact);
 }
 
 /** Returns the facts in `text` that are worth remembering, in the member's own words. */

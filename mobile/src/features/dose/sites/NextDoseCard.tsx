@@ -1,4 +1,9 @@
-import { formatCountdown, formatRelativeDate, SITE_LABELS } from '@evenweek/domain';
+import {
+  capitalizeFirstLetter,
+  formatCountdown,
+  formatRelativeDate,
+  SITE_LABELS,
+} from '@evenweek/domain';
 import { router } from 'expo-router';
 import Pill from 'lucide-react-native/icons/pill';
 import Syringe from 'lucide-react-native/icons/syringe';
@@ -8,7 +13,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Button, Card, Column, createThemedStyles, IconTile, RADIUS, Row, Text } from '@/design';
 import { useToday } from '@/services/clock';
 
-import { capitalizeFirstLetter, formatMedicineLine } from '../doseText';
+import { formatMedicineLine } from '../doseText';
 import type { DoseState } from '../queries';
 import { BodyDiagram } from './BodyDiagram';
 import { listRecentSites } from './recentSites';
