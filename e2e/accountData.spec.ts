@@ -1,10 +1,9 @@
 import { readFile } from 'node:fs/promises';
 
 import { createSave } from '@evenweek/domain';
+import { buildDoseLog, buildMealLog } from '@evenweek/domain/test';
 import type { Page } from '@playwright/test';
 import { unzipSync } from 'fflate';
-
-import { buildDoseLog, buildMealLog } from '@evenweek/domain/test';
 
 import { chooseFile } from './support/chooseFile';
 import { expect, test } from './support/fixtures';

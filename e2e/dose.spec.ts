@@ -1,7 +1,6 @@
 import { createSave, DAY_MS } from '@evenweek/domain';
-import type { Locator, Page } from '@playwright/test';
-
 import { buildDoseLog } from '@evenweek/domain/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
 import { preparePreview, pullRecords } from './support/members';

@@ -8,9 +8,8 @@ import {
   type PlannedMeal,
   type RecordWrite,
 } from '@evenweek/domain';
-import type { Page } from '@playwright/test';
-
 import { buildDoseLog, buildMedication } from '@evenweek/domain/test';
+import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
 import { callApi, pullRecords } from './support/members';

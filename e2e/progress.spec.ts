@@ -1,5 +1,4 @@
 import { createSave } from '@evenweek/domain';
-
 import {
   buildDoseLog,
   buildMealLog,

@@ -14,7 +14,6 @@ import {
 } from '@evenweek/domain';
 import type { FastifyInstance } from 'fastify';
 
-import { encodeWav } from '../../server/src/voice/engines/wav';
 import {
   FakeError,
   writeRecords,
@@ -22,6 +21,7 @@ import {
   type FakeAccounts,
   type Schemas,
 } from './accounts';
+import { encodeWav } from '../../server/src/voice/engines/wav';
 
 const CANNED_REPLY = 'This is a canned reply from the fake server. Start each meal with protein.';
 const WORD_DURATION_MS = 300;

@@ -4,8 +4,8 @@ import { on } from 'node:events';
 import Ajv from 'ajv/dist/2020';
 import { expect, onTestFinished, test } from 'vitest';
 
-import openApi from '../../server/openapi.json';
 import { buildFakeServer } from './buildFakeServer';
+import openApi from '../../server/openapi.json';
 
 const REQUEST_BODIES = {
   '/auth/verify': { email: 'demo@evenweek.test', code: '000000' },

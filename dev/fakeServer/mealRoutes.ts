@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import type { FastifyInstance } from 'fastify';
 
-import catalogue from '../../server/content/catalogue/catalogue.generated.json';
 import { FakeError, type Schemas } from './accounts';
+import catalogue from '../../server/content/catalogue/catalogue.generated.json';
 
 const CANNED_ANALYSIS: Schemas['MealAnalysis'] = {
   items: [

@@ -6,8 +6,8 @@ import { expect, test } from 'vitest';
 import { outbox, recordRevisions } from '@/db/tables/local';
 import { waterLogs } from '@/db/tables/water';
 
-import { createTestServer } from '../../server/test/testServer';
 import { createDevice } from './devices';
+import { createTestServer } from '../../server/test/testServer';
 
 const DEVICE_COUNT = 3;
 

@@ -12,9 +12,9 @@ import { RECORD_TABLES } from '@/db/recordTables';
 import { outbox } from '@/db/tables/local';
 import { readRejectedChanges, requeueRejectedChanges } from '@/sync/rejections';
 
+import { createDevice } from './devices';
 import { createTestServer } from '../../server/test/testServer';
 import { createDemoHistory } from '../demo/createDemoHistory';
-import { createDevice } from './devices';
 
 async function createDevices(...clockOffsetsMs) {
   const member = await (await createTestServer()).createMember();

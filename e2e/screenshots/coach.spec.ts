@@ -1,5 +1,4 @@
 import { createCoachMessage, createMemberMessage, createSave, DAY_MS } from '@evenweek/domain';
-
 import { buildMealLog } from '@evenweek/domain/test';
 
 import { captureScreen } from '../support/captureScreen';

@@ -6,9 +6,8 @@ import {
   type Medication,
   type RecordWrite,
 } from '@evenweek/domain';
-import type { Page } from '@playwright/test';
-
 import { buildDoseLog, buildMedication } from '@evenweek/domain/test';
+import type { Page } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';

@@ -6,9 +6,8 @@ import {
   type Catalogue,
   type RecordWrite,
 } from '@evenweek/domain';
-import type { Page } from '@playwright/test';
-
 import { buildMealLog, buildProfile } from '@evenweek/domain/test';
+import type { Page } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';

@@ -1,5 +1,4 @@
 import { addDaysToDate, createSave, DAY_MS, listDates, type RecordWrite } from '@evenweek/domain';
-
 import {
   buildDoseLog,
   buildMedication,

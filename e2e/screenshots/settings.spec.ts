@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { createSave } from '@evenweek/domain';
-import type { Page } from '@playwright/test';
-
 import { buildDoseLog, buildMealLog, buildMedication } from '@evenweek/domain/test';
+import type { Page } from '@playwright/test';
 
 import { SHOTSY_CSV } from '../../domain/test/importHelpers';
 import { captureScreen } from '../support/captureScreen';

@@ -1,5 +1,4 @@
 import { createSave, DAY_MS, HOUR_MS } from '@evenweek/domain';
-
 import { buildDoseLog, buildMealLog } from '@evenweek/domain/test';
 
 import { captureScreen } from '../support/captureScreen';

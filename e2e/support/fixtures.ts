@@ -1,7 +1,6 @@
 import type { RecordWrite } from '@evenweek/domain';
 import { test as base, expect } from '@playwright/test';
 
-import { createDemoHistory } from '../../dev/demo/createDemoHistory';
 import {
   createOnboardingRecords,
   createTestEmail,
@@ -10,6 +9,7 @@ import {
   signInThroughApi,
   type Member,
 } from './members';
+import { createDemoHistory } from '../../dev/demo/createDemoHistory';
 
 export interface OpenAppOptions {
   path?: string;

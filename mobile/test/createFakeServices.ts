@@ -1,10 +1,10 @@
-import { createFakeCoreServices } from './fakes/core';
-import { createFakeCallServices } from './fakes/call';
-import { createFakePhotoServices } from './fakes/photos';
-import { createFakeDocumentServices } from './fakes/documents';
-import { createFakeNotificationServices } from './fakes/notifications';
-import { createFakeFileServices } from './fakes/files';
 import { createFakeBillingServices } from './fakes/billing';
+import { createFakeCallServices } from './fakes/call';
+import { createFakeCoreServices } from './fakes/core';
+import { createFakeDocumentServices } from './fakes/documents';
+import { createFakeFileServices } from './fakes/files';
+import { createFakeNotificationServices } from './fakes/notifications';
+import { createFakePhotoServices } from './fakes/photos';
 import { createFakeSignInServices } from './fakes/signIn';
 import { createFakeSurfaceServices } from './fakes/surfaces';
 

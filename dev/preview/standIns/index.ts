@@ -1,12 +1,12 @@
 import type { NativeServices, SdkServices } from '@/services/services';
 
-import { createStandInCoreServices } from './core';
-import { createStandInCallServices } from './call';
-import { createStandInPhotoServices } from './photos';
-import { createStandInDocumentServices } from './documents';
-import { createStandInNotificationServices } from './notifications';
-import { createStandInFileServices } from './files';
 import { createStandInBillingServices } from './billing';
+import { createStandInCallServices } from './call';
+import { createStandInCoreServices } from './core';
+import { createStandInDocumentServices } from './documents';
+import { createStandInFileServices } from './files';
+import { createStandInNotificationServices } from './notifications';
+import { createStandInPhotoServices } from './photos';
 import { createStandInSignInServices } from './signIn';
 import { createStandInSurfaceServices } from './surfaces';
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { buildProfile } from '../../test/recordBuilders';
 import { computeTargets, resolveTargets } from './targets';
+import { buildProfile } from '../../test/recordBuilders';
 
 function buildInput(profile = {}, weightKg = 90) {
   return { profile: buildProfile(profile), weightKg, today: '2027-01-11' };

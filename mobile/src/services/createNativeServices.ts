@@ -1,7 +1,7 @@
 import { createDeviceBillingServices } from './billing/device';
+import type { NativeServices } from './services';
 import { createDeviceSignInServices } from './signIn/device';
 import { createDeviceSurfaceServices } from './surfaces/device';
-import type { NativeServices } from './services';
 
 export function createNativeServices(): NativeServices {
   return {

@@ -1,5 +1,5 @@
-import { createDeviceCoreServices } from './core/device';
 import { createDeviceCallServices } from './call/device';
+import { createDeviceCoreServices } from './core/device';
 import { createDeviceDocumentServices } from './documents/device';
 import { createDeviceFileServices } from './files/device';
 import { createDeviceNotificationServices } from './notifications/device';

@@ -1,11 +1,11 @@
 import { createRequiredContext } from '../createRequiredContext';
-import type { CoreServices } from './core/types';
-import type { CallServices } from './call/types';
-import type { PhotoServices } from './photos/types';
-import type { DocumentServices } from './documents/types';
-import type { NotificationServices } from './notifications/types';
-import type { FileServices } from './files/types';
 import type { BillingServices } from './billing/types';
+import type { CallServices } from './call/types';
+import type { CoreServices } from './core/types';
+import type { DocumentServices } from './documents/types';
+import type { FileServices } from './files/types';
+import type { NotificationServices } from './notifications/types';
+import type { PhotoServices } from './photos/types';
 import type { SignInServices } from './signIn/types';
 import type { SurfaceServices } from './surfaces/types';
 
