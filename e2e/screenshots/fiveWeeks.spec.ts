@@ -86,6 +86,7 @@ test.describe('in the United States', () => {
       await chooseOption(page, '2.5 mg');
       await chooseOption(page, 'Monday');
       await pressButton(page, 'Save medicine');
+      await expect(page.getByRole('heading', { name: 'Your dose' })).toBeVisible();
       await pressButton(page, 'Back');
       await pressButton(page, 'Log dose');
       await expect(page.getByText('Zepbound 2.5 mg · Monday')).toBeVisible();
