@@ -9,4 +9,8 @@ export function allowBrowserRequests(app: FastifyInstance): void {
     exposedHeaders: ['etag', 'retry-after'],
     maxAge: 3600,
   });
+  // The plugin's hook runs after the routes' own, so it misses a request that one of them refuses.
+  app.addHook('onSend', async (request, reply) => {
+    reply.header('access-control-allow-origin', request.headers.origin ?? '*');
+  });
 }
